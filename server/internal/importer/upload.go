@@ -7,6 +7,9 @@ import (
 	"slices"
 	"strings"
 	"sync"
+
+	"cutaway/server/internal/failure"
+	"cutaway/server/internal/warning"
 )
 
 // File is a file of an upload.
@@ -76,6 +79,25 @@ func (u *Upload) ListMissingFiles() []string {
 	u.mutex.Lock()
 	defer u.mutex.Unlock()
 	return slices.Sorted(maps.Values(u.missingNames))
+}
+
+// ListWarnings returns a warning for each file that Resolve did not find.
+func (u *Upload) ListWarnings() warning.List {
+	var warnings warning.List
+	for _, name := range u.ListMissingFiles() {
+		warnings.Add(warning.FileMissing, "%s was not in the upload.", name)
+	}
+	return warnings
+}
+
+// ExplainFailure turns a failure.NoGeometry error into failure.ReferencedFilesMissing if Resolve missed a file.
+// It returns any other error unchanged.
+func (u *Upload) ExplainFailure(err error) error {
+	missingFiles := u.ListMissingFiles()
+	if len(missingFiles) > 0 && failure.From(err, failure.FileCorrupt).Code == failure.NoGeometry {
+		return failure.NewMissingFiles(missingFiles)
+	}
+	return err
 }
 
 // rankMatch returns the criteria of Find in order of precedence. Greater is better.
