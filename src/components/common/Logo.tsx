@@ -1,0 +1,6 @@
+import { Image } from 'react-native';
+import logo from '../../../assets/images/logo.png';
+
+export function Logo({ size }: { size: number }) {
+  return <Image aria-hidden source={logo} style={{ width: size, height: size }} />;
+}
