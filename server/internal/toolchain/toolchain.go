@@ -2,6 +2,7 @@
 package toolchain
 
 import (
+	"cmp"
 	"os"
 	"os/exec"
 	"path/filepath"
@@ -36,6 +37,17 @@ func Discover(adaptersDirectory string) Tools {
 		Node:              findProgram("node"),
 		AdaptersDirectory: findAdapters(adaptersDirectory),
 	}
+}
+
+// FindDefaultAdaptersDirectory looks for the built adapters beside the executable, then below the working directory
+// of a source checkout. It returns "" if there are none.
+func FindDefaultAdaptersDirectory() string {
+	executablePath, _ := os.Executable() // An empty path leaves the other two candidates.
+	return cmp.Or(
+		findAdapters(filepath.Join(filepath.Dir(executablePath), "adapters")),
+		findAdapters("adapters"),
+		findAdapters(filepath.Join("server", "adapters")),
+	)
 }
 
 // ListMissing returns the names of the tools in required that are not installed.
