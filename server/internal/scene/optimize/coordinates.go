@@ -95,7 +95,7 @@ func recentre(model *Model) {
 		return
 	}
 	step := math.Pow(10, math.Floor(math.Log10(diagonal)))
-	model.OriginOffset = geom.NewVec3(math.Round(center.X/step), math.Round(center.Y/step), math.Round(center.Z/step)).Scale(step)
+	model.OriginOffset = geom.NewVec3(math.Trunc(center.X/step), math.Trunc(center.Y/step), math.Trunc(center.Z/step)).Scale(step)
 	transformModel(model, geom.NewTranslation(model.OriginOffset.Scale(-1)))
 }
 
