@@ -1,6 +1,9 @@
 package geom
 
-import "math"
+import (
+	"cmp"
+	"math"
+)
 
 // Matrix is an affine transform, stored as the images of the three unit axes and of the origin.
 // The zero value collapses every point; use Identity for "no transform".
@@ -43,6 +46,14 @@ func NewQuaternionRotation(x, y, z, w float64) Matrix {
 		YAxis: Vec3{s * (x*y - z*w), 1 - s*(x*x+z*z), s * (y*z + x*w)},
 		ZAxis: Vec3{s * (x*z + y*w), s * (y*z - x*w), 1 - s*(x*x+y*y)},
 	}
+}
+
+// NewFrame returns the right-handed orthonormal frame at origin with the given Z axis, whose X axis is as close as
+// possible to xReference. A zero zAxis stands for +Z, and a zero xReference for +X.
+func NewFrame(origin, zAxis, xReference Vec3) Matrix {
+	zAxis = cmp.Or(zAxis.Normalize(), Vec3{Z: 1})
+	yAxis := cmp.Or(zAxis.Cross(xReference), zAxis.Cross(Vec3{X: 1}), zAxis.Cross(Vec3{Y: 1})).Normalize()
+	return Matrix{XAxis: yAxis.Cross(zAxis), YAxis: yAxis, ZAxis: zAxis, Origin: origin}
 }
 
 // NewColumnMajorMatrix reads a 4x4 matrix whose translation is in values[12:15]: column-major for column vectors,

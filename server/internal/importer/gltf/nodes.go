@@ -97,7 +97,7 @@ func (b *builder) buildNode(index int) (*scene.Node, error) {
 	if err != nil {
 		return nil, err
 	}
-	built.Name = cmp.Or(built.Name, builtMesh.Name, fmt.Sprintf("Mesh %d", *definition.Mesh+1))
+	built.Name = cmp.Or(built.Name, builtMesh.Name)
 	instancing := definition.Extensions.Instancing.Attributes
 	if len(instancing) == 0 {
 		built.Mesh = builtMesh

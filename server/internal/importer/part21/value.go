@@ -34,6 +34,15 @@ func (v Value) Items() iter.Seq[Value] {
 	}
 }
 
+// Len returns the number of elements of a list.
+func (v Value) Len() int {
+	count := 0
+	for range v.Items() {
+		count++
+	}
+	return count
+}
+
 // At returns the list element at index.
 func (v Value) At(index int) Value {
 	for item := range v.Items() {

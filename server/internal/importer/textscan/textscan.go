@@ -3,6 +3,7 @@ package textscan
 
 import (
 	"bytes"
+	"compress/gzip"
 	"fmt"
 	"os"
 	"strconv"
@@ -13,12 +14,21 @@ import (
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 
+	"cutaway/server/internal/archive"
 	"cutaway/server/internal/geom"
 )
 
-// ReadFile reads a text file and applies RemoveBOM to it.
+// ReadFile reads a text file, which may be compressed with gzip as STPZ and WRZ are, and applies RemoveBOM to it.
 func ReadFile(path string) ([]byte, error) {
 	data, err := os.ReadFile(path)
+	if err != nil || !bytes.HasPrefix(data, []byte{0x1F, 0x8B}) {
+		return RemoveBOM(data), err
+	}
+	reader, err := gzip.NewReader(bytes.NewReader(data))
+	if err != nil {
+		return nil, err
+	}
+	data, err = archive.ReadAll(reader)
 	return RemoveBOM(data), err
 }
 
