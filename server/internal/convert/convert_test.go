@@ -48,13 +48,13 @@ func convertToManifest(t *testing.T, request convert.Request) *cadpkg.Manifest {
 	return manifest
 }
 
-func requireConversionFailure(t *testing.T, expected failure.Code, request convert.Request) *failure.Error {
+func requireConversionFailure(t *testing.T, expected failure.Code, request convert.Request) failure.Error {
 	t.Helper()
 	_, err := convert.Run(t.Context(), request)
 	var actual *failure.Error
 	require.ErrorAs(t, err, &actual)
 	require.Equal(t, expected, actual.Code, actual.Detail)
-	return actual
+	return *actual
 }
 
 func TestModelIsNamedAfterItsFile(t *testing.T) {

@@ -3,6 +3,7 @@ package convert_test
 import (
 	"archive/zip"
 	"encoding/csv"
+	"maps"
 	"os"
 	"path/filepath"
 	"slices"
@@ -72,9 +73,7 @@ func readCorpusIndex(t *testing.T, corpusDirectory string) []corpusRow {
 		for index, column := range records[0] {
 			row[column] = record[index]
 		}
-		for column, value := range corpusCorrections[row["path"]] {
-			row[column] = value
-		}
+		maps.Copy(row, corpusCorrections[row["path"]])
 		rows = append(rows, row)
 	}
 	return rows
