@@ -11,6 +11,8 @@ export type Unsubscribe = () => void;
 
 export interface DirectoryEntry {
   name: string;
+  /** Meaningful for files only. */
+  sizeBytes: number;
   /** Milliseconds since the Unix epoch. */
   modifiedAt: number;
 }
@@ -123,5 +125,8 @@ export interface PlatformServices {
   acquireWakeLock(): () => void;
   /** Applies the theme to system UI such as the keyboard and the pickers. */
   setSystemTheme(preference: ThemePreference): void;
+  hideLaunchScreen(): void;
+  /** The device's RAM, from which the 3D viewer derives its memory budget. */
+  totalMemoryBytes: number;
   GlSurface: ComponentType<GlSurfaceProps>;
 }

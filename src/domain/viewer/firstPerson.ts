@@ -9,6 +9,7 @@ const WALK_METRES_PER_SECOND = 1.4;
 const GRAVITY_METRES_PER_SQUARE_SECOND = 9.81;
 const FLY_RADII_PER_SECOND = 0.4;
 const MIN_WALKABLE_METRES = 2;
+const STOREY_TOLERANCE_METRES = 0.5;
 const TURN_RADIANS_PER_SECOND = MathUtils.degToRad(100);
 const MAX_PITCH = MathUtils.degToRad(85);
 const JOYSTICK_DEAD_ZONE = 0.12;
@@ -45,6 +46,13 @@ export function getFloorElevation({
   floorElevation,
 }: Pick<FirstPersonSettings, 'space' | 'floorElevation'>): number {
   return Math.max(space.bounds.min.z, floorElevation ?? -Infinity);
+}
+
+/** Returns the storey that the walk floor belongs to. A slab or a footing may lie a little below its storey. */
+export function findStorey(settings: FirstPersonSettings): ModelSpace['storeys'][number] | undefined {
+  const { storeys, unitsPerMetre } = settings.space;
+  const maxElevation = getFloorElevation(settings) + STOREY_TOLERANCE_METRES * unitsPerMetre;
+  return storeys.filter(storey => storey.elevation <= maxElevation).at(-1);
 }
 
 function getStandingElevation(settings: FirstPersonSettings): number {

@@ -24,7 +24,7 @@ const MIN_DISTANCE_RATIO = 1e-4;
 const MAX_DISTANCE_RATIO = 100;
 
 export const STANDARD_VIEWS = {
-  home: { yaw: MathUtils.degToRad(125), pitch: MathUtils.degToRad(-28) },
+  home: { yaw: MathUtils.degToRad(128), pitch: MathUtils.degToRad(-27) },
   front: { yaw: RIGHT_ANGLE, pitch: 0 },
   back: { yaw: -RIGHT_ANGLE, pitch: 0 },
   left: { yaw: 0, pitch: 0 },

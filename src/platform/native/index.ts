@@ -1,5 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
+import { totalMemory } from 'expo-device';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import * as SplashScreen from 'expo-splash-screen';
 import { nanoid } from 'nanoid/non-secure';
 import { Appearance, AppState, Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
@@ -14,10 +16,12 @@ import { picker } from './picker';
 import { transfers } from './transfers';
 import { zip } from './zip';
 
+const ASSUMED_MEMORY_BYTES = 2 * 1024 ** 3;
 const HAPTIC_TYPES = { selection: 'selection', impact: 'impactLight', success: 'notificationSuccess' } as const;
 
 // By default NetInfo polls a third-party address to test reachability. The app contacts only its own server.
 NetInfo.configure({ reachabilityShouldRun: () => false });
+void SplashScreen.preventAutoHideAsync();
 
 export const nativePlatform: PlatformServices = {
   files,
@@ -46,5 +50,7 @@ export const nativePlatform: PlatformServices = {
     return () => void deactivateKeepAwake(tag);
   },
   setSystemTheme: preference => Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
+  hideLaunchScreen: () => SplashScreen.hide(),
+  totalMemoryBytes: totalMemory ?? ASSUMED_MEMORY_BYTES,
   GlSurface: ExpoGlSurface,
 };

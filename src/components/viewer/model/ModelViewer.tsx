@@ -1,0 +1,124 @@
+import Expand from 'lucide-react-native/icons/expand';
+import Footprints from 'lucide-react-native/icons/footprints';
+import House from 'lucide-react-native/icons/house';
+import Info from 'lucide-react-native/icons/info';
+import ListTree from 'lucide-react-native/icons/list-tree';
+import Scissors from 'lucide-react-native/icons/scissors';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { usePlatform } from '@/contexts/PlatformContext';
+import type { Point } from '@/domain/viewer/camera';
+import { selectLevels } from '@/domain/viewer/levelOfDetail';
+import type { ViewerTool } from '@/domain/viewer/viewerState';
+import { useBackButton } from '@/hooks/viewer/useBackButton';
+import { usePersistedSession } from '@/hooks/viewer/usePersistedSession';
+import { ViewerSessionContext } from '@/hooks/viewer/useViewerSession';
+import { ViewerHeader } from '../chrome/ViewerHeader';
+import { ViewerLayout } from '../chrome/ViewerLayout';
+import { ViewerToolbar } from '../chrome/ViewerToolbar';
+import type { ContentViewerProps } from '../types';
+import { ViewerLoading } from '../ViewerLoading';
+import { AxisTriad } from './AxisTriad';
+import { CutCard } from './CutCard';
+import { ExplodeCard } from './ExplodeCard';
+import { InfoPanel } from './InfoPanel';
+import { Joysticks } from './Joysticks';
+import { ModelCanvas } from './ModelCanvas';
+import { ModelMenu, type OpenMenu } from './ModelMenu';
+import { ModelStatusChips } from './ModelStatusChips';
+import { SelectionCard } from './SelectionDetails';
+import { TreePanel } from './TreePanel';
+import { WalkCard } from './WalkCard';
+
+const TOOLS = [
+  { tool: 'explode', label: 'Explode', icon: Expand },
+  { tool: 'cut', label: 'Cut', icon: Scissors },
+  { tool: 'walk', label: 'Walk/Fly', icon: Footprints },
+  { tool: 'tree', label: 'Tree', icon: ListTree },
+  { tool: 'info', label: 'Info', icon: Info },
+] as const;
+
+/** The 3D viewer. Camera gestures bypass React: they go from the canvas straight to the session's viewport. */
+export function ModelViewer(props: ContentViewerProps) {
+  const { modelId, manifest, viewerState, source, title, sourceFormat, sourceSizeBytes, onBack, onShare } = props;
+  const { totalMemoryBytes, triggerHaptic } = usePlatform();
+  const levels = useMemo(() => selectLevels(manifest, totalMemoryBytes), [manifest, totalMemoryBytes]);
+  const session = usePersistedSession(modelId, manifest, viewerState);
+  const activeTool = useStore(session.store, scene => scene.activeTool);
+  const isOrbiting = useStore(session.store, scene => scene.mode === 'orbit');
+  const [loadedFraction, setLoadedFraction] = useState<number | null>(0);
+  const [menu, setMenu] = useState<OpenMenu | null>(null);
+  const isLoading = loadedFraction !== null;
+
+  useBackButton(activeTool !== null && !isLoading, () => activeTool && session.toggleTool(activeTool));
+
+  const openPartMenu = useCallback(
+    (point: Point) => {
+      const hit = session.viewport.pickSurface(point);
+      if (hit) {
+        triggerHaptic('impact');
+        session.updateState({ selectedIndex: hit.componentIndex });
+        setMenu({ kind: 'part', point, hit });
+      }
+    },
+    [session, triggerHaptic],
+  );
+
+  const toolbarItems = [
+    { label: 'Home', icon: House, onPress: () => session.showStandardView('home') },
+    ...TOOLS.map(({ tool, ...item }) => ({
+      ...item,
+      isActive: tool === activeTool,
+      onPress: () => session.toggleTool(tool),
+    })),
+  ];
+  const toolSlots: Record<ViewerTool, { card?: ReactNode; panel?: ReactNode }> = {
+    explode: { card: <ExplodeCard /> },
+    cut: { card: <CutCard /> },
+    walk: { card: <WalkCard onChooseStorey={() => setMenu({ kind: 'storeys' })} /> },
+    tree: { panel: <TreePanel /> },
+    info: { panel: <InfoPanel sourceFormat={sourceFormat} sourceSizeBytes={sourceSizeBytes} levels={levels} /> },
+  };
+
+  return (
+    <ViewerSessionContext value={session}>
+      <View aria-hidden={isLoading} style={styles.container}>
+        <ViewerLayout
+          canvas={
+            <ModelCanvas source={source} levels={levels} onProgress={setLoadedFraction} onLongPress={openPartMenu} />
+          }
+          header={
+            <ViewerHeader
+              title={title}
+              sourceFormat={sourceFormat}
+              onBack={onBack}
+              onMore={() => setMenu({ kind: 'more' })}
+            />
+          }
+          toolbar={<ViewerToolbar items={toolbarItems} />}
+          indicators={
+            <>
+              <ModelStatusChips isDetailReduced={levels.isReduced} />
+              <AxisTriad onPress={() => setMenu({ kind: 'views' })} />
+            </>
+          }
+          controls={
+            <>
+              {!isOrbiting && <Joysticks />}
+              {activeTool === null && <SelectionCard />}
+            </>
+          }
+          {...(activeTool && toolSlots[activeTool])}
+          onLayout={(screen, stage) => session.viewport.rig.setLayout(screen, stage)}
+        />
+        {menu && <ModelMenu menu={menu} onShare={onShare} onClose={() => setMenu(null)} />}
+      </View>
+      {isLoading && <ViewerLoading {...props} label="Loading model" progress={loadedFraction} />}
+    </ViewerSessionContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import { useMemo } from 'react';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { usePlatform } from '@/contexts/PlatformContext';
+import type { Point } from '@/domain/viewer/camera';
+import type { DragKind } from '@/domain/viewer/CameraRig';
+import type { Viewport } from '@/renderer/Viewport';
+import { useViewerSession } from './useViewerSession';
+
+const DRAG_THRESHOLD_POINTS = 6;
+const DOUBLE_TAP_DELAY_MS = 280;
+const DOUBLE_TAP_DISTANCE_POINTS = 30;
+const LONG_PRESS_MS = 450;
+/** Fingers that have zoomed by more than this fraction do not fling: they rarely leave the screen together. */
+const MAX_FLING_ZOOM = 0.1;
+const NO_VELOCITY = { x: 0, y: 0 };
+
+/** Returns the gestures of the 3D canvas. They run on the JavaScript thread, which owns the GL context. */
+export function useCanvasGesture(onLongPress: (point: Point) => void): ComposedGesture {
+  const session = useViewerSession();
+  const { triggerHaptic } = usePlatform();
+  return useMemo(() => {
+    const tap = Gesture.Tap()
+      .runOnJS(true)
+      .maxDuration(LONG_PRESS_MS)
+      .onStart(({ x, y }) => session.selectAt({ x, y }) && triggerHaptic('selection'));
+    const doubleTap = Gesture.Tap()
+      .runOnJS(true)
+      .numberOfTaps(2)
+      .maxDelay(DOUBLE_TAP_DELAY_MS)
+      .maxDistance(DOUBLE_TAP_DISTANCE_POINTS)
+      .onStart(({ x, y }) => session.frameAt({ x, y }));
+    const longPress = Gesture.LongPress()
+      .runOnJS(true)
+      .minDuration(LONG_PRESS_MS)
+      .onStart(({ x, y, numberOfPointers }) => numberOfPointers === 1 && onLongPress({ x, y }));
+    return Gesture.Race(createCameraGesture(session.viewport), longPress, Gesture.Simultaneous(tap, doubleTap));
+  }, [session, triggerHaptic, onLongPress]);
+}
+
+/** One finger orbits. Once a second has landed, the gesture pans and zooms until all fingers have lifted. */
+function createCameraGesture(viewport: Viewport): ComposedGesture {
+  let activeKind: DragKind | null = null;
+  let totalMagnification = 1;
+
+  function beginDrag(kind: DragKind, point: Point): DragKind {
+    if (activeKind !== 'pan' && activeKind !== kind) {
+      activeKind = kind;
+      viewport.beginDrag(kind, point);
+    }
+    return activeKind;
+  }
+
+  function endDrag(velocity: Point): void {
+    if (activeKind) {
+      viewport.endDrag(activeKind, Math.abs(totalMagnification - 1) < MAX_FLING_ZOOM ? velocity : NO_VELOCITY);
+    }
+    activeKind = null;
+    totalMagnification = 1;
+  }
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(DRAG_THRESHOLD_POINTS)
+    .averageTouches(true)
+    .onBegin(() => viewport.rig.stopInertia())
+    .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
+      const kind = beginDrag(numberOfPointers > 1 ? 'pan' : 'orbit', { x: x - changeX, y: y - changeY });
+      viewport.rig.applyDrag(kind, { x: changeX, y: changeY });
+    })
+    .onFinalize(({ velocityX, velocityY }, success) => endDrag(success ? { x: velocityX, y: velocityY } : NO_VELOCITY));
+
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ focalX, focalY, scaleChange }) => {
+      beginDrag('pan', { x: focalX, y: focalY });
+      totalMagnification *= scaleChange;
+      viewport.rig.applyZoom(scaleChange);
+    });
+
+  return Gesture.Simultaneous(drag, pinch);
+}

@@ -1,0 +1,17 @@
+import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
+import type { GlContext } from '@/renderer/glContext';
+import type { GlSurfaceProps } from '../glSurface';
+
+export function ExpoGlSurface({ width, height, onContextCreate }: GlSurfaceProps) {
+  function handleContextCreate(gl: ExpoWebGLRenderingContext): void {
+    onContextCreate({
+      // expo-gl's type inherits its WebGL methods from the DOM types, which the app does not load.
+      gl: gl as ExpoWebGLRenderingContext & GlContext,
+      flushCommands: () => gl.flushEXP(),
+      presentFrame: () => gl.endFrameEXP(),
+    });
+  }
+
+  // The renderer anti-aliases offscreen, so iOS's multisampled default framebuffer would only cost memory.
+  return <GLView msaaSamples={0} style={{ width, height }} onContextCreate={handleContextCreate} />;
+}
