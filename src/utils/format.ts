@@ -34,6 +34,11 @@ export function formatDateTime(timestamp: string): string {
   return format(timestamp, isThisYear(timestamp) ? 'MMM d, HH:mm' : 'MMM d, yyyy, HH:mm');
 }
 
+/** Formats whole seconds as `m:ss`. */
+export function formatDuration(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
 /** `sourceFormat` is a lower-case extension, or null for a shared package that does not record its source. */
 export function formatSourceFormat(sourceFormat: string | null): string {
   return sourceFormat ? (FORMAT_ALIASES.get(sourceFormat) ?? sourceFormat.toUpperCase()) : 'CADPKG';

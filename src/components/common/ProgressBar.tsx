@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { createThemedStyles, radii } from '@/theme';
+import { applyAlpha, createThemedStyles, radii, spacing } from '@/theme';
+import { Text } from './Text';
 
 interface ProgressBarProps {
   /** The accessibility label. */
@@ -18,14 +19,26 @@ export function ProgressBar({ label, percent }: ProgressBarProps) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={styles.row}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${percent}%` }]} />
+      </View>
+      <Text variant="caption" font="mono" color="info">
+        {percent}%
+      </Text>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  track: { height: 4, overflow: 'hidden', borderRadius: radii.full, backgroundColor: colors.border },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  track: {
+    flex: 1,
+    height: 4,
+    overflow: 'hidden',
+    borderRadius: radii.full,
+    backgroundColor: applyAlpha(colors.textMuted, 0.22),
+  },
   fill: { height: '100%', borderRadius: radii.full, backgroundColor: colors.info },
 }));

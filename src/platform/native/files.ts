@@ -12,7 +12,7 @@ export const files: FileService = {
       return [];
     }
     const entries = await readDir(resolvePath(directory));
-    return entries.map(entry => ({ name: entry.name, modifiedAt: entry.mtime?.getTime() ?? 0 }));
+    return entries.map(entry => ({ name: entry.name, sizeBytes: entry.size, modifiedAt: entry.mtime?.getTime() ?? 0 }));
   },
 
   readText: path => new File(resolveUri(path)).text(),

@@ -5,6 +5,8 @@ import { decodeFileUri, prepareDestination } from './paths';
 
 /** The file that launches the app can arrive both as the initial URL and as a `url` event. */
 const DUPLICATE_WINDOW_MS = 2000;
+/** On Android, a `file:` URI from another app could name this app's private files. */
+const URI_SCHEME = Platform.OS === 'ios' ? 'file:' : 'content:';
 
 function createIncomingFile(uri: string): IncomingFile {
   return {
@@ -28,7 +30,7 @@ export const incomingFiles: EventSource<IncomingFile> = {
 
     function deliverUri(uri: string | null): void {
       const isDuplicate = uri === lastDelivery.uri && Date.now() - lastDelivery.time < DUPLICATE_WINDOW_MS;
-      if (uri && /^(file|content):/.test(uri) && !isDuplicate) {
+      if (uri?.startsWith(URI_SCHEME) && !isDuplicate) {
         lastDelivery = { uri, time: Date.now() };
         listener(createIncomingFile(uri));
       }

@@ -1,0 +1,3 @@
+interface ImportMeta {
+  readonly env: { readonly EXPO_PUBLIC_API_URL?: string };
+}

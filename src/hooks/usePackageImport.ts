@@ -1,0 +1,23 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useSession } from '@/contexts/SessionContext';
+import { useToast } from '@/contexts/ToastContext';
+import { importIncomingFiles, type ImportedModel } from '@/services/packageImport';
+import { useIncomingFileStore } from '@/store/incomingFileStore';
+
+/** Imports received files as they arrive, and calls `onImported` with each model's ID. */
+export function usePackageImport(onImported: (modelId: string) => void): void {
+  const session = useSession();
+  const showToast = useToast();
+  const hasPendingFiles = useIncomingFileStore(state => state.hasPendingFiles);
+
+  const handleImported = useEffectEvent(({ modelId, isDuplicate }: ImportedModel) => {
+    showToast(isDuplicate ? 'This model is already in your library' : 'Added to your library', 'success');
+    onImported(modelId);
+  });
+
+  useEffect(() => {
+    if (hasPendingFiles) {
+      void importIncomingFiles(session, imported => handleImported(imported));
+    }
+  }, [session, hasPendingFiles]);
+}
