@@ -5,11 +5,13 @@ import (
 	"context"
 	"errors"
 	"io"
+	"log/slog"
 	"os"
 	"path/filepath"
 
 	"cutaway/server/internal/cadpkg"
 	"cutaway/server/internal/failure"
+	"cutaway/server/internal/lod"
 	"cutaway/server/internal/scene"
 	"cutaway/server/internal/scene/optimize"
 	"cutaway/server/internal/thumbnail"
@@ -29,9 +31,18 @@ func (c *conversion) packageScene(ctx context.Context, imported *scene.Scene, so
 	if err != nil {
 		return Result{}, err
 	}
+	builder := lod.Builder{Tools: c.request.Tools, WorkDirectory: c.workDirectory}
+	levels, err := builder.BuildLevels(ctx, model.Instances, lod.ChooseBudgets(model.TriangleCount))
+	if ctx.Err() != nil {
+		return Result{}, ctx.Err()
+	}
+	if err != nil {
+		slog.Warn("packaging without levels of detail", "error", err)
+		model.Warnings.Add(lod.WarningSkipped, "A lighter copy of this large model could not be prepared, so it may move slowly.")
+	}
 	options := cadpkg.Options{Name: c.request.ModelName, SourceFormat: sourceFormat, ThumbnailPNG: thumbnailPNG}
 	result, err := c.writePackage(func(writer io.Writer) (*cadpkg.Manifest, error) {
-		return cadpkg.WriteModel(writer, model, options)
+		return cadpkg.WriteModel(writer, model, options, levels...)
 	})
 	result.ComponentCount = model.CountLeaves()
 	return result, err

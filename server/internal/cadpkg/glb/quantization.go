@@ -30,7 +30,7 @@ func calculateMaxStep(geometry *optimize.Geometry) float64 {
 	}
 	slices.Sort(triangleSizes[:])
 	firstDecile := triangleSizes[triangleSampleCount/10]
-	return min(getLargestExtent(calculateBounds(geometry))/minStepsPerPart, firstDecile/minStepsPerTriangle)
+	return min(getLargestExtent(geometry.CalculateBounds())/minStepsPerPart, firstDecile/minStepsPerTriangle)
 }
 
 // positionEncoding maps the positions of a batch to stored values: position = origin + value * scale.

@@ -3,7 +3,6 @@ package glb
 import (
 	"slices"
 
-	"cutaway/server/internal/geom"
 	"cutaway/server/internal/scene"
 	"cutaway/server/internal/scene/optimize"
 )
@@ -75,7 +74,7 @@ func splitGeometry(geometry *optimize.Geometry) []*submesh {
 // sortTriangles returns the triangle indices grouped by grid cell, so that consecutive triangles share vertices.
 func sortTriangles(geometry *optimize.Geometry) []uint32 {
 	const cellBits = 15
-	bounds := calculateBounds(geometry)
+	bounds := geometry.CalculateBounds()
 	cells := make([]uint16, len(geometry.Indices)/3)
 	cellOffsets := make([]uint32, 1<<cellBits+1)
 	for triangleIndex := range cells {
@@ -92,14 +91,6 @@ func sortTriangles(geometry *optimize.Geometry) []uint32 {
 		cellOffsets[cell]++
 	}
 	return order
-}
-
-func calculateBounds(geometry *optimize.Geometry) geom.Box {
-	bounds := geom.NewEmptyBox()
-	for _, position := range geometry.Positions {
-		bounds = bounds.Extend(position.Float64())
-	}
-	return bounds
 }
 
 const noIndex = ^uint32(0)
