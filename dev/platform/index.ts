@@ -60,5 +60,6 @@ export const browserPlatform: PlatformServices = {
   acquireWakeLock: () => () => {},
   setSystemTheme() {},
   hideLaunchScreen() {},
+  totalMemoryBytes: ((navigator as { deviceMemory?: number }).deviceMemory ?? 4) * 1024 ** 3,
   GlSurface: CanvasGlSurface,
 };

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { CreatedModel, CreditPage, Model, ModelPage, Session } from '../../src/api/types';
+import type { Checkout, CreatedModel, CreditPage, Model, ModelPage, Session } from '../../src/api/types';
 import { API_URL } from './settings';
 
 export const CONVERSION_TIMEOUT_MS = 120_000;
@@ -60,6 +60,12 @@ export async function listModels(user: TestUser): Promise<Model[]> {
 
 export function getCredits(user: TestUser): Promise<CreditPage> {
   return requestApi(user, 'GET', '/credits');
+}
+
+/** Pays for 20 credits at the test checkout. */
+export async function buyCredits(user: TestUser): Promise<void> {
+  const { checkoutUrl } = await requestApi<Checkout>(user, 'POST', '/credits/checkout');
+  await fetch(checkoutUrl, { method: 'POST' });
 }
 
 export async function listServerFiles(modelId: string): Promise<string[]> {

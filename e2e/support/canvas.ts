@@ -44,7 +44,7 @@ export function calculateDifference(before: PNG, after: PNG): number {
 
 /** Waits until the viewer has replaced its loading thumbnail with a rendered model. */
 export async function expectModelRendered(page: Page): Promise<void> {
-  await expect(page.locator('canvas')).toBeVisible();
+  await expect(page.getByRole('img', { name: '3D model' })).toBeVisible();
   await expect(page.getByRole('progressbar')).toBeHidden();
   await expect.poll(async () => calculateModelCoverage(await captureModelArea(page))).toBeGreaterThan(0.05);
 }

@@ -52,6 +52,7 @@ export function createFakePlatform() {
     },
     setSystemTheme: jest.fn(),
     hideLaunchScreen: jest.fn(),
+    totalMemoryBytes: 4 * 1024 ** 3,
     GlSurface: FakeGlSurface,
   } satisfies PlatformServices;
 
