@@ -18,7 +18,7 @@ const usage = `usage: cutaway COMMAND
   migrate   apply the pending database migrations
   convert   convert one file: cutaway convert INPUT OUTPUT.cadpkg [--root NAME]
 
-Settings are environment variables; see docs/server-configuration.md.`
+Settings are environment variables: see docs/server-configuration.md`
 
 func main() {
 	bootstrap.RunMain(func(ctx context.Context) error { return runCommand(ctx, os.Args[1:]) })

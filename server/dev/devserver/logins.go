@@ -23,6 +23,15 @@ const (
 	emptyEmail = "empty@cutaway.test"
 )
 
+// ListSampleFileNames returns the files of the demo library, relative to dev/samples.
+func ListSampleFileNames() []string {
+	var fileNames []string
+	for _, entry := range samples {
+		fileNames = append(fileNames, entry.fileName)
+	}
+	return fileNames
+}
+
 // seedDemoLibrary uploads and queues each sample that the demo login lacks.
 func seedDemoLibrary(ctx context.Context, application *bootstrap.Application) error {
 	for _, entry := range slices.Backward(samples) {

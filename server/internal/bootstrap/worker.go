@@ -66,7 +66,6 @@ func resolvePath(path string) (string, error) {
 
 // RunWorker runs a worker that converts with convertFile, until ctx is cancelled.
 func (a *Application) RunWorker(ctx context.Context, settings config.Worker, convertFile engine.ConvertFunc) error {
-	a.Logger.Info("worker started", "concurrency", settings.Concurrency)
 	backgroundWorker := worker.Worker{
 		Settings:        settings,
 		ShutdownTimeout: a.Settings.ShutdownTimeout,

@@ -8,6 +8,7 @@ import (
 	"net"
 	"net/url"
 	"os"
+	"reflect"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -76,6 +77,11 @@ type Worker struct {
 // Load parses one group of settings and runs its Validate method, if it has one.
 func Load[T Common | SMTP | API | Worker](environment Environment) (T, error) {
 	settings, err := env.ParseAsWithOptions[T](env.Options{Environment: environment})
+	// A parse error names the struct field, which means nothing to an operator.
+	if parseError, ok := errors.AsType[env.ParseError](err); ok {
+		field, _ := reflect.TypeFor[T]().FieldByName(parseError.Name)
+		return settings, fmt.Errorf("%s is invalid: %w", field.Tag.Get("env"), parseError.Err)
+	}
 	if err != nil {
 		return settings, err
 	}

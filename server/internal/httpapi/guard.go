@@ -12,9 +12,11 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"cutaway/server/api"
 	"cutaway/server/internal/account"
+	"cutaway/server/internal/model"
 )
 
 const (
@@ -87,6 +89,9 @@ func (h *Handlers) authenticate(c *gin.Context, security *openapi3.SecurityRequi
 }
 
 func validateRequest(c *gin.Context, route *routers.Route) error {
+	if id, ok := c.Params.Get("id"); ok && uuid.Validate(id) != nil {
+		return model.ErrNotFound
+	}
 	if _, err := bufferBody(c); err != nil {
 		return err
 	}

@@ -124,9 +124,12 @@ func (s *Service) StoreSource(ctx context.Context, key Key, body io.Reader, cont
 	defer os.RemoveAll(directory)
 	temporaryPath := filepath.Join(directory, "source")
 	receiveErr := receiveFile(temporaryPath, body, target.SourceSizeBytes)
+	if errors.Is(receiveErr, ErrSizeMismatch) {
+		return receiveErr
+	}
 
 	return RunLocked(ctx, s.Pool, key, func(tx pgx.Tx, current Model) error {
-		// receiveErr is checked only now, because deleting the model during the upload causes a storage error, and
+		// A storage error is returned only now, because deleting the model during the upload also causes one, and
 		// ErrNotFound is the correct answer to that.
 		if receiveErr != nil || current.SourceStored {
 			return receiveErr

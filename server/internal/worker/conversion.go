@@ -89,10 +89,12 @@ func (w *Worker) recordOutcome(ctx context.Context, run job.Run, runErr error) (
 	}
 	finishCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), finishTimeout)
 	defer cancel()
-	if ctx.Err() != nil {
+	cause, isFailure := errors.AsType[*failure.Error](runErr)
+	// A service manager may send its stop signal to the converters too, which is not the fault of the file.
+	isStoppedBySignal := isFailure && cause.Code == failure.ConverterCrashed && w.isStopping.Load()
+	if ctx.Err() != nil || isStoppedBySignal {
 		return "released", w.Jobs.Release(finishCtx, run)
 	}
-	cause, isFailure := errors.AsType[*failure.Error](runErr)
 	if !isFailure {
 		return "", runErr
 	}

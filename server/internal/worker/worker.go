@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"log/slog"
+	"sync/atomic"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -35,11 +36,18 @@ type Worker struct {
 	Jobs            *job.Service
 	Outbox          *mailer.Outbox
 	Logger          *slog.Logger
+
+	isStopping atomic.Bool
 }
 
 // Run works until ctx is cancelled. Conversions that do not finish within ShutdownTimeout return to the queue.
 func (w *Worker) Run(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
+	w.Logger.Info("worker started", "concurrency", w.Settings.Concurrency)
+	context.AfterFunc(ctx, func() {
+		w.isStopping.Store(true)
+		w.Logger.Info("worker stopping")
+	})
 	group.Go(func() error {
 		return w.Jobs.Queue.Consume(ctx, queue.Consumer{
 			Handle: w.processJob, Concurrency: w.Settings.Concurrency, ShutdownTimeout: w.ShutdownTimeout, Logger: w.Logger,
