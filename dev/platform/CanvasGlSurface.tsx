@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import type { GlSurfaceProps } from '@/platform/glSurface';
+import { emulatePinchWithWheel } from './emulatePinchWithWheel';
 import { restrictToExpoGl } from './restrictToExpoGl';
 
 /** A canvas in place of expo-gl's view. Like Android, it answers a lost context with a new one. */
@@ -17,6 +18,7 @@ export function CanvasGlSurface({ width, height, onContextCreate }: GlSurfacePro
     }
     const replaceCanvas = () => setLossCount(lossCount + 1);
     canvas.addEventListener('webglcontextlost', replaceCanvas);
+    emulatePinchWithWheel(canvas);
     reportContext({ gl: restrictToExpoGl(gl), flushCommands: () => gl.flush(), presentFrame: () => gl.flush() });
     return () => canvas.removeEventListener('webglcontextlost', replaceCanvas);
   }, [lossCount]);

@@ -116,7 +116,7 @@ function createQueries(gl: Record<string, unknown>) {
     linkProgram(program: Program) {
       const [vertexSource, fragmentSource] = program.shaders.map(shader => shader.source);
       program.uniforms = listVariables(vertexSource + fragmentSource, 'uniform');
-      program.attributes = listVariables(vertexSource, 'in');
+      program.attributes = listVariables(vertexSource, 'attribute');
     },
     getProgramParameter(program: Program, name: unknown) {
       if (name === gl.ACTIVE_UNIFORMS) {

@@ -26,7 +26,7 @@ export class PassRunner {
     readonly renderer: WebGLRenderer,
     private readonly model: GpuModel,
   ) {
-    this.drawList = model.restLevel;
+    this.drawList = model.getDrawList(true);
     this.quad.geometry.setDrawRange(0, QUAD_VERTEX_COUNT);
     this.quad.frustumCulled = false;
     this.proxy.frustumCulled = false;
@@ -36,7 +36,7 @@ export class PassRunner {
 
   /** Makes the following passes draw scene, at the level of detail for motion or for rest. */
   setScene(scene: Scene, isMoving: boolean): void {
-    this.drawList = isMoving ? this.model.motionLevel : this.model.restLevel;
+    this.drawList = this.model.getDrawList(isMoving);
     this.modelMaterials = scene.cutPlanes.length > 0 ? this.clippedMaterials : this.unclippedMaterials;
     this.model.components.updateFlags(scene);
     setSceneUniforms(this.uniforms, scene);

@@ -67,6 +67,12 @@ export class Viewport {
     this.invalidate();
   }
 
+  /** Schedules a new picture. */
+  invalidate(): void {
+    this.hasChanged = true;
+    this.output?.requestFrame();
+  }
+
   /** Calls listener after each frame of motion, until the returned function is called. */
   subscribeToCamera(listener: (camera: Camera) => void): () => void {
     this.cameraListeners.add(listener);
@@ -121,10 +127,5 @@ export class Viewport {
   /** A finger that pauses is likely to move again, and must not wait for a full-detail frame. */
   private needsRestSample(): boolean {
     return !this.isDragging && this.restSampleCount < REST_SAMPLE_COUNT;
-  }
-
-  private invalidate(): void {
-    this.hasChanged = true;
-    this.output?.requestFrame();
   }
 }

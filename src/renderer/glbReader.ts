@@ -9,7 +9,6 @@ const MAX_READ_BYTE_LENGTH = 128 * 1024 * 1024;
 /** Consecutive batches, with their bytes in memory. */
 export interface BatchChunk {
   batches: BatchLayout[];
-  byteLength: number;
   getBytes(range: ByteRange): Uint8Array;
 }
 
@@ -39,11 +38,7 @@ export async function openGlb(source: PackageSource, entryName: string): Promise
       const batches = chunks[chunkIndex];
       const { start } = batches[0].vertices;
       const bytes = await readRange({ start, end: batches[batches.length - 1].end });
-      return {
-        batches,
-        byteLength: bytes.length,
-        getBytes: range => bytes.subarray(range.start - start, range.end - start),
-      };
+      return { batches, getBytes: range => bytes.subarray(range.start - start, range.end - start) };
     },
     readComponentTable: () => readRange(layout.componentTable),
   };

@@ -8,6 +8,7 @@ const EYE_HEIGHT_METRES = 1.7;
 const WALK_METRES_PER_SECOND = 1.4;
 const GRAVITY_METRES_PER_SQUARE_SECOND = 9.81;
 const FLY_RADII_PER_SECOND = 0.4;
+const FLY_ENTRANCE_RADII = 2.6;
 const MIN_WALKABLE_METRES = 2;
 const STOREY_TOLERANCE_METRES = 0.5;
 const TURN_RADIANS_PER_SECOND = MathUtils.degToRad(100);
@@ -79,7 +80,7 @@ export function createStandingPose(settings: FirstPersonSettings, position: Vect
 export function createEntrancePose(settings: FirstPersonSettings, orientation: Orientation): CameraPose {
   const { space, mode } = settings;
   if (mode === 'fly') {
-    const eye = space.center.clone().addScaledVector(getBasis(orientation).forward, -2.2 * space.radius);
+    const eye = space.center.clone().addScaledVector(getBasis(orientation).forward, -FLY_ENTRANCE_RADII * space.radius);
     return createFirstPersonPose(space, eye, orientation);
   }
   const heading = getBasis({ yaw: orientation.yaw, pitch: 0 }).forward;

@@ -18,7 +18,7 @@ export const ORBIT_FOCAL_RATIO = 1.05;
 const RADIANS_PER_POINT = MathUtils.degToRad(0.42);
 const RIGHT_ANGLE = Math.PI / 2;
 /** The fraction of the stage that framed boxes fill. */
-const FILL_FRACTION = 0.88;
+const FILL_FRACTION = 0.94;
 /** The limits of the camera's distance, as multiples of the model's radius. */
 const MIN_DISTANCE_RATIO = 1e-4;
 const MAX_DISTANCE_RATIO = 100;

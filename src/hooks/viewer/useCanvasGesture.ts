@@ -7,7 +7,7 @@ import type { Viewport } from '@/renderer/Viewport';
 import { useViewerSession } from './useViewerSession';
 
 const DRAG_THRESHOLD_POINTS = 6;
-const DOUBLE_TAP_DELAY_MS = 280;
+export const DOUBLE_TAP_DELAY_MS = 280;
 const DOUBLE_TAP_DISTANCE_POINTS = 30;
 const LONG_PRESS_MS = 450;
 /** Fingers that have zoomed by more than this fraction do not fling: they rarely leave the screen together. */
@@ -59,6 +59,7 @@ function createCameraGesture(viewport: Viewport): ComposedGesture {
   }
 
   const drag = Gesture.Pan()
+    .withTestId('camera-drag')
     .runOnJS(true)
     .minDistance(DRAG_THRESHOLD_POINTS)
     .averageTouches(true)

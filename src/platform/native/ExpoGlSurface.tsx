@@ -1,4 +1,5 @@
 import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
+import { AppState } from 'react-native';
 import type { GlContext } from '@/renderer/glContext';
 import type { GlSurfaceProps } from '../glSurface';
 
@@ -7,7 +8,8 @@ export function ExpoGlSurface({ width, height, onContextCreate }: GlSurfaceProps
     onContextCreate({
       // expo-gl's type inherits its WebGL methods from the DOM types, which the app does not load.
       gl: gl as ExpoWebGLRenderingContext & GlContext,
-      flushCommands: () => gl.flushEXP(),
+      // iOS runs no GL commands while the app is inactive, so waiting for them would freeze JavaScript.
+      flushCommands: () => AppState.currentState === 'active' && gl.flushEXP(),
       presentFrame: () => gl.endFrameEXP(),
     });
   }

@@ -97,12 +97,13 @@ void main() {
   discardClipped();
   vec3 toEye = hasPerspective() ? normalize(-viewPosition) : vec3(0.0, 0.0, 1.0);
   vec3 normal = normalize(gl_FrontFacing ? viewNormal : -viewNormal);
-  float hemisphere = mix(0.17, 0.36, 0.5 + 0.5 * dot(normal, worldToView[2].xyz));
-  float diffuse = hemisphere + 0.56 * max(dot(normal, KEY_LIGHT), 0.0) + 0.17 * max(dot(normal, FILL_LIGHT), 0.0);
-  float specular = 0.13 * pow(max(dot(normal, normalize(KEY_LIGHT + toEye)), 0.0), 44.0);
-  float fresnel = pow(1.0 - min(abs(dot(normal, toEye)), 1.0), 3.0);
+  float facing = min(abs(dot(normal, toEye)), 1.0);
+  float ambient = mix(0.24, 0.36, 0.5 + 0.5 * dot(normal, worldToView[2].xyz)) + 0.08 * facing;
+  float diffuse = ambient + 0.6 * max(dot(normal, KEY_LIGHT), 0.0) + 0.14 * max(dot(normal, FILL_LIGHT), 0.0);
+  float specular = 0.16 * pow(max(dot(normal, normalize(KEY_LIGHT + toEye)), 0.0), 44.0);
+  float fresnel = pow(1.0 - facing, 3.0);
   // Black parts keep their shading, and white ones their highlights.
-  vec3 albedo = mix(vec3(0.02), vec3(0.94), color.rgb);
+  vec3 albedo = mix(vec3(0.03), vec3(0.95), color.rgb);
   vec3 shaded = encodeSrgb(albedo * diffuse + specular + 0.05 * fresnel);
 #ifdef GHOST
   float opacity = color.a * (0.07 + 0.3 * fresnel);

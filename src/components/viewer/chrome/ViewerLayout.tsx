@@ -4,6 +4,7 @@ import type { Rectangle, Size } from '@/domain/viewer/camera';
 import { useChromePadding } from '@/hooks/viewer/useChromePadding';
 import { useViewerLayoutMode } from '@/hooks/viewer/useViewerLayoutMode';
 import { spacing } from '@/theme';
+import { RAIL_WIDTH } from './ViewerToolbar';
 
 /** The keyboard can leave no room at all, and nothing can be fitted into an empty stage. */
 const MIN_STAGE_SIDE = 60;
@@ -19,6 +20,8 @@ interface ViewerLayoutProps {
   controls?: ReactNode;
   /** A ToolCard. */
   card?: ReactNode;
+  /** In landscape, lays the card over the stage instead of beside it. */
+  cardOverlapsStage?: boolean;
   /** A ViewerPanel. In portrait it takes the place of the toolbar. */
   panel?: ReactNode;
   /** Reports the stage: the part of the screen that no bar, card or panel covers. */
@@ -33,6 +36,7 @@ export function ViewerLayout({
   indicators,
   controls,
   card,
+  cardOverlapsStage,
   panel,
   onLayout,
 }: ViewerLayoutProps) {
@@ -69,10 +73,11 @@ export function ViewerLayout({
               {!isPortrait && toolbar}
               <View style={styles.column}>
                 <View style={styles.row}>
-                  <View ref={stageRef} collapsable={false} style={styles.stage} onLayout={measureStage}>
-                    {indicators}
+                  <View ref={stageRef} collapsable={false} style={styles.row} onLayout={measureStage}>
+                    <View style={[styles.indicators, mode === 'tablet' && styles.aboveRail]}>{indicators}</View>
+                    {mode === 'landscape' && cardOverlapsStage && card}
                   </View>
-                  {mode === 'landscape' && card}
+                  {mode === 'landscape' && !cardOverlapsStage && card}
                   <View style={styles.controls}>{controls}</View>
                 </View>
                 {mode !== 'landscape' && card}
@@ -94,12 +99,15 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', gap: spacing.md, pointerEvents: 'box-none' },
   column: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   aboveSheet: { minHeight: 120, paddingBottom: 0 },
-  stage: {
+  indicators: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  aboveRail: { marginLeft: -(RAIL_WIDTH + spacing.md) },
   controls: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
 });

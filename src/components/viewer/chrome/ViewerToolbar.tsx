@@ -7,6 +7,8 @@ import { useViewerLayoutMode } from '@/hooks/viewer/useViewerLayoutMode';
 import { applyAlpha, createThemedStyles, radii, spacing } from '@/theme';
 import { createFloatingStyle, OVERLAY_FONT_SCALE } from '@/theme/viewerTokens';
 
+export const RAIL_WIDTH = 72;
+
 export interface ToolbarItem {
   label: string;
   icon: LucideIcon;
@@ -57,7 +59,7 @@ export function ViewerToolbar({ items }: { items: ToolbarItem[] }) {
 const useStyles = createThemedStyles(colors => ({
   toolbar: { ...createFloatingStyle(colors, radii.xl), alignSelf: 'center' },
   bar: { flexDirection: 'row', maxWidth: '100%', height: 64, paddingHorizontal: 3, paddingVertical: 5 },
-  rail: { width: 72, maxHeight: '100%' },
+  rail: { width: RAIL_WIDTH, maxHeight: '100%' },
   railContent: { padding: spacing.xs },
   item: { alignItems: 'center', justifyContent: 'center', gap: 3, borderRadius: 14 },
   portrait: { flexShrink: 1, width: 68 },

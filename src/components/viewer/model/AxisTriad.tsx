@@ -8,7 +8,9 @@ import { createThemedStyles, radii } from '@/theme';
 import { AXIS_COLORS, createFloatingStyle } from '@/theme/viewerTokens';
 
 const AXIS_NAMES = ['X', 'Y', 'Z'] as const;
-const ARM_LENGTH = 18;
+const ARM_LENGTH = 23;
+/** The origin moves against the sum of the arms by this fraction, which keeps the figure inside its circle. */
+const CENTERING_FRACTION = 0.25;
 const TIP_SIZE = 15;
 
 /** A world axis on the screen. depth is positive where it points away from the viewer. */
@@ -33,12 +35,23 @@ export function AxisTriad({ onPress }: { onPress: () => void }) {
   const { viewport } = useViewerSession();
   const axes = useSharedValue(projectAxes(viewport.rig.camera.pose));
   useEffect(() => viewport.subscribeToCamera(camera => axes.set(projectAxes(camera.pose))), [viewport, axes]);
+  const centeringStyle = useAnimatedStyle(() => {
+    const [a, b, c] = axes.get();
+    return {
+      transform: [
+        { translateX: -CENTERING_FRACTION * (a.x + b.x + c.x) },
+        { translateY: -CENTERING_FRACTION * (a.y + b.y + c.y) },
+      ],
+    };
+  }, [axes]);
 
   return (
     <Touchable aria-label="Standard views" onPress={onPress} style={styles.triad}>
-      {AXIS_NAMES.map((name, index) => (
-        <Axis key={name} index={index} axes={axes} />
-      ))}
+      <Animated.View style={[styles.figure, centeringStyle]}>
+        {AXIS_NAMES.map((name, index) => (
+          <Axis key={name} index={index} axes={axes} />
+        ))}
+      </Animated.View>
     </Touchable>
   );
 }
@@ -78,12 +91,11 @@ function Axis({ index, axes }: { index: number; axes: SharedValue<ProjectedAxis[
 const useStyles = createThemedStyles(colors => ({
   triad: {
     ...createFloatingStyle(colors, radii.full),
-    alignItems: 'center',
-    justifyContent: 'center',
     width: 60,
     height: 60,
     marginTop: 6,
   },
+  figure: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   arm: { position: 'absolute', width: ARM_LENGTH, height: 2, borderRadius: 1 },
   tip: {
     position: 'absolute',

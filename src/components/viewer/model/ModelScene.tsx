@@ -27,10 +27,16 @@ export function ModelScene({ surface, viewport, source, levels, onProgress, onEr
   const reportError = useEffectEvent(onError);
 
   useEffect(() => {
-    const model = new GpuModel(surface, levels, viewport.componentCount);
+    const model = new GpuModel(surface, source, levels, viewport.componentCount);
     const modelRenderer = new ModelRenderer(threeRenderer, surface, model);
-    reportProgress(0);
-    model.loadGeometry(source, reportProgress).then(() => setRenderer(modelRenderer), reportError);
+    async function loadModel(): Promise<void> {
+      reportProgress(0);
+      await model.loadMotionLevel(reportProgress);
+      setRenderer(modelRenderer);
+      await model.loadRestLevel();
+      viewport.invalidate();
+    }
+    loadModel().catch(reportError);
     return () => {
       modelRenderer.dispose();
       model.dispose();

@@ -51,5 +51,12 @@ export function ModelStatusChips({ isDetailReduced }: { isDetailReduced: boolean
 }
 
 const styles = StyleSheet.create({
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, pointerEvents: 'box-none' },
+  chips: {
+    flex: 1,
+    minWidth: 150,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
 });

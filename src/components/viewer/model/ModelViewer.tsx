@@ -106,10 +106,11 @@ export function ModelViewer(props: ContentViewerProps) {
           controls={
             <>
               {!isOrbiting && <Joysticks />}
-              {activeTool === null && <SelectionCard />}
+              {activeTool === null && menu === null && <SelectionCard />}
             </>
           }
           {...(activeTool && toolSlots[activeTool])}
+          cardOverlapsStage={!isOrbiting}
           onLayout={(screen, stage) => session.viewport.rig.setLayout(screen, stage)}
         />
         {menu && <ModelMenu menu={menu} onShare={onShare} onClose={() => setMenu(null)} />}

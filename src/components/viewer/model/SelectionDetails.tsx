@@ -1,11 +1,13 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Focus from 'lucide-react-native/icons/focus';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { getComponentSize } from '@/domain/viewer/modelSpace';
 import { formatSize } from '@/domain/viewer/units';
+import { DOUBLE_TAP_DELAY_MS } from '@/hooks/viewer/useCanvasGesture';
 import { useScene, useViewerSession } from '@/hooks/viewer/useViewerSession';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { FactRow } from '../chrome/FactRow';
@@ -14,8 +16,18 @@ import { ToolCard } from '../chrome/ToolCard';
 /** The selected component while no tool is open. It lies over the stage, so that a tap does not move the model. */
 export function SelectionCard() {
   const selectedIndex = useScene(scene => scene.selectedIndex);
+  const hasSelection = selectedIndex !== null;
+  const [isShown, setIsShown] = useState(hasSelection);
+
+  // A card that appeared at once could catch the second tap of a double tap.
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsShown(hasSelection), DOUBLE_TAP_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [hasSelection]);
+
   return (
-    selectedIndex !== null && (
+    isShown &&
+    hasSelection && (
       <ToolCard label="Selection">
         <SelectionDetails componentIndex={selectedIndex} />
       </ToolCard>

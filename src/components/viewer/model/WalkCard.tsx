@@ -68,7 +68,7 @@ export function WalkCard({ onChooseStorey }: { onChooseStorey: () => void }) {
         <Banner
           tone="info"
           icon={Plane}
-          title="This model is under 2 m"
+          title="Too small to walk in"
           action={{ label: 'Fly instead', onPress: () => session.setMode('fly') }}
         />
       )}
