@@ -30,10 +30,7 @@ func (b *builder) applyMaterial(target *scene.Primitive, definition primitive) e
 			copy(factor[:3], white[:])
 		}
 		coordinates, err := b.readTextureCoordinates(definition, reference)
-		target.Color = new(image.MeanColor(b.convertColor(factor)))
-		if len(coordinates) == len(target.Positions) {
-			target.VertexColors = image.CalculateVertexColors(target.Indices, coordinates, b.convertColor(factor))
-		}
+		image.Apply(target, coordinates, b.convertColor(factor))
 		return err
 	}
 

@@ -13,8 +13,12 @@ proc read_inputs {format input_count} {
             XNewDoc document
             XSetLengthUnit document mm
             for {set index 0} {$index < $input_count} {incr index} {
-                readbrep input-$index shape$index
-                SetName document [XAddShape document shape$index] $index
+                # An unreadable shape has no root in the output, from which the caller can tell.
+                catch {
+                    readbrep input-$index shape$index
+                    compound shape$index root$index
+                    SetName document [XAddShape document root$index] $index
+                }
             }
         }
     }

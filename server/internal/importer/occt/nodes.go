@@ -1,6 +1,11 @@
 package occt
 
-import "cutaway/server/internal/scene"
+import (
+	"slices"
+
+	"cutaway/server/internal/geom"
+	"cutaway/server/internal/scene"
+)
 
 // ListPrimitives returns the primitives of node and its descendants, without their transforms.
 func ListPrimitives(node *scene.Node) []scene.Primitive {
@@ -12,4 +17,25 @@ func ListPrimitives(node *scene.Node) []scene.Primitive {
 		primitives = append(primitives, ListPrimitives(child)...)
 	}
 	return primitives
+}
+
+// TidyTree removes the generated names at and below node, and joins the loose faces of each node into bodies.
+func TidyTree(node *scene.Node) {
+	var faces []scene.Primitive
+	node.Children = slices.DeleteFunc(node.Children, func(child *scene.Node) bool {
+		isLooseFace := child.Name == "FACE" && child.Mesh != nil && *child.Transform == geom.Identity()
+		if isLooseFace {
+			faces = append(faces, child.Mesh.Primitives...)
+		}
+		return isLooseFace
+	})
+	for _, child := range node.Children {
+		TidyTree(child)
+	}
+	for _, body := range groupConnectedFaces(faces) {
+		node.Children = append(node.Children, &scene.Node{Mesh: body})
+	}
+	if IsGeneratedName(node.Name) {
+		node.Name = ""
+	}
 }

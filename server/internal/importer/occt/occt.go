@@ -2,6 +2,7 @@
 package occt
 
 import (
+	"bytes"
 	"context"
 	_ "embed"
 	"errors"
@@ -63,6 +64,9 @@ func Mesh(ctx context.Context, source importer.Source, format Format, inputs ...
 	defer os.RemoveAll(directory)
 	files := map[string][]byte{"mesh.tcl": meshScript, "STEP": healingResource}
 	for index, input := range inputs {
+		if format == BREP {
+			input = normalizeShape(input)
+		}
 		files[fmt.Sprintf("input-%d", index)] = input
 	}
 	for name, content := range files {
@@ -83,6 +87,15 @@ func Mesh(ctx context.Context, source importer.Source, format Format, inputs ...
 		return Result{}, err
 	}
 	return readResult(source, filepath.Join(directory, "output.glb"), output)
+}
+
+// normalizeShape gives a text shape the first line and the line ends by which occt-draw tells it from a binary one.
+func normalizeShape(shape []byte) []byte {
+	start := bytes.Index(shape[:min(len(shape), 64)], []byte("CASCADE Topology"))
+	if start < 0 || bytes.HasSuffix(shape[:start], []byte("Open ")) {
+		return shape
+	}
+	return append([]byte("DBRep_DrawableShape\n\n"), bytes.ReplaceAll(shape[start:], []byte("\r\n"), []byte("\n"))...)
 }
 
 func readResult(source importer.Source, glbPath, output string) (Result, error) {

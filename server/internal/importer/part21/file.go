@@ -135,3 +135,16 @@ func (f *File) All(typeNames ...string) iter.Seq[Entity] {
 		}
 	}
 }
+
+// AllReferringTo yields the entities, of any type, whose parameter at index refers to an entity of targetType.
+func (f *File) AllReferringTo(index int, targetType string) iter.Seq[Entity] {
+	return func(yield func(Entity) bool) {
+		for recordIndex, entry := range f.records {
+			hasEnoughParameters := bytes.Count(f.text[entry.start:entry.end], []byte(",")) >= index
+			entity := Entity{file: f, index: recordIndex}
+			if hasEnoughParameters && entity.Follow(index).Type() == targetType && !yield(entity) {
+				return
+			}
+		}
+	}
+}

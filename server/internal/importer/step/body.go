@@ -68,22 +68,9 @@ func listShells(item part21.Entity) []part21.Entity {
 	return shells
 }
 
-// bodyWriter copies bodies into exchange file text. It renumbers entities in the order of discovery and drops their
-// names, so equal bodies give equal text wherever they stand in their files.
-type bodyWriter struct {
-	text   []byte
-	lastID int
-}
-
-// addEntity appends an entity and returns its ID.
-func (w *bodyWriter) addEntity(format string, arguments ...any) int {
-	w.lastID++
-	w.text = fmt.Appendf(w.text, "#%d=%s;\n", w.lastID, fmt.Sprintf(format, arguments...))
-	return w.lastID
-}
-
-// addBody appends a shape representation that holds source, and returns its ID.
-func (w *bodyWriter) addBody(source *body) int {
+// addBody appends a shape representation that holds source, and returns its ID. It renumbers entities in the order
+// of discovery and drops their names, so equal bodies give equal text wherever they stand in their files.
+func (w *Writer) addBody(source *body) int {
 	idsByEntity := map[part21.Entity]int{}
 	var queue []part21.Entity
 	mapReference := func(entity part21.Entity) int {
@@ -112,10 +99,10 @@ func (w *bodyWriter) addBody(source *body) int {
 		w.text = append(w.text, ";\n"...)
 	}
 	w.addFaceColors(source.faceColors, idsByEntity, contextID)
-	return w.addEntity("SHAPE_REPRESENTATION('',(#%d),#%d)", itemID, contextID)
+	return w.AddEntity("SHAPE_REPRESENTATION('',(#%d),#%d)", itemID, contextID)
 }
 
-func (w *bodyWriter) addFaceColors(faceColors []faceColor, idsByEntity map[part21.Entity]int, contextID int) {
+func (w *Writer) addFaceColors(faceColors []faceColor, idsByEntity map[part21.Entity]int, contextID int) {
 	if len(faceColors) == 0 {
 		return
 	}
@@ -125,19 +112,19 @@ func (w *bodyWriter) addFaceColors(faceColors []faceColor, idsByEntity map[part2
 		if styleIDs[entry.color] == 0 {
 			styleIDs[entry.color] = w.addStyle(entry.color)
 		}
-		styledItems = fmt.Appendf(styledItems, ",#%d", w.addEntity("STYLED_ITEM('',(#%d),#%d)", styleIDs[entry.color], idsByEntity[entry.face]))
+		styledItems = fmt.Appendf(styledItems, ",#%d", w.AddEntity("STYLED_ITEM('',(#%d),#%d)", styleIDs[entry.color], idsByEntity[entry.face]))
 	}
-	w.addEntity("MECHANICAL_DESIGN_GEOMETRIC_PRESENTATION_REPRESENTATION('',(%s),#%d)", styledItems[1:], contextID)
+	w.AddEntity("MECHANICAL_DESIGN_GEOMETRIC_PRESENTATION_REPRESENTATION('',(%s),#%d)", styledItems[1:], contextID)
 }
 
-func (w *bodyWriter) addStyle(color scene.Color) int {
-	colorID := w.addEntity("COLOUR_RGB('',%f,%f,%f)", float64(color.R)/255, float64(color.G)/255, float64(color.B)/255)
-	fillStyleID := w.addEntity("FILL_AREA_STYLE('',(#%d))", w.addEntity("FILL_AREA_STYLE_COLOUR('',#%d)", colorID))
-	fillID := w.addEntity("SURFACE_STYLE_FILL_AREA(#%d)", fillStyleID)
-	transparencyID := w.addEntity("SURFACE_STYLE_TRANSPARENT(%f)", 1-float64(color.A)/255)
-	renderingID := w.addEntity("SURFACE_STYLE_RENDERING_WITH_PROPERTIES(.NORMAL_SHADING.,#%d,(#%d))", colorID, transparencyID)
-	sideID := w.addEntity("SURFACE_SIDE_STYLE('',(#%d,#%d))", fillID, renderingID)
-	return w.addEntity("PRESENTATION_STYLE_ASSIGNMENT((#%d))", w.addEntity("SURFACE_STYLE_USAGE(.BOTH.,#%d)", sideID))
+func (w *Writer) addStyle(color scene.Color) int {
+	colorID := w.AddEntity("COLOUR_RGB('',%f,%f,%f)", float64(color.R)/255, float64(color.G)/255, float64(color.B)/255)
+	fillStyleID := w.AddEntity("FILL_AREA_STYLE('',(#%d))", w.AddEntity("FILL_AREA_STYLE_COLOUR('',#%d)", colorID))
+	fillID := w.AddEntity("SURFACE_STYLE_FILL_AREA(#%d)", fillStyleID)
+	transparencyID := w.AddEntity("SURFACE_STYLE_TRANSPARENT(%f)", 1-float64(color.A)/255)
+	renderingID := w.AddEntity("SURFACE_STYLE_RENDERING_WITH_PROPERTIES(.NORMAL_SHADING.,#%d,(#%d))", colorID, transparencyID)
+	sideID := w.AddEntity("SURFACE_SIDE_STYLE('',(#%d,#%d))", fillID, renderingID)
+	return w.AddEntity("PRESENTATION_STYLE_ASSIGNMENT((#%d))", w.AddEntity("SURFACE_STYLE_USAGE(.BOTH.,#%d)", sideID))
 }
 
 func isSpatialPoint(entity part21.Entity) bool {

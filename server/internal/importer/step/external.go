@@ -5,7 +5,6 @@ import (
 	"context"
 	"slices"
 
-	"cutaway/server/internal/geom"
 	"cutaway/server/internal/importer"
 	"cutaway/server/internal/importer/part21"
 	"cutaway/server/internal/importer/textscan"
@@ -13,9 +12,32 @@ import (
 	"cutaway/server/internal/warning"
 )
 
-// AddReference reads the model file that reference names in referrer, which may be in any 3D format, and returns its
-// roots. A missing or unreadable file gives a warning and no roots.
-func (s *Session) AddReference(ctx context.Context, referrer importer.File, reference string) []*scene.Node {
+// AttachFile fills node from the first of references, which referrer names, that is in the upload. The file may be in
+// any 3D format. A missing or unreadable file gives a warning.
+func (s *Session) AttachFile(ctx context.Context, node *scene.Node, referrer importer.File, references []string) {
+	if len(references) == 0 {
+		return
+	}
+	index := slices.IndexFunc(references, func(reference string) bool {
+		_, found := s.source.Upload.Find(referrer, reference)
+		return found
+	})
+	roots := s.readReference(ctx, referrer, references[max(index, 0)])
+	if len(roots) != 1 || roots[0].Transform != nil {
+		node.Children = roots
+		return
+	}
+	// The root product of a STEP file is the product that refers to it.
+	root := roots[0]
+	node.Name, node.Children, node.SingleComponent = cmp.Or(node.Name, root.Name), root.Children, root.SingleComponent
+	for _, property := range root.Properties {
+		if !slices.ContainsFunc(node.Properties, func(other scene.Property) bool { return other.Name == property.Name }) {
+			node.Properties = append(node.Properties, property)
+		}
+	}
+}
+
+func (s *Session) readReference(ctx context.Context, referrer importer.File, reference string) []*scene.Node {
 	file, found := s.source.Upload.Resolve(referrer, reference)
 	if !found {
 		return nil
@@ -40,13 +62,7 @@ func (s *Session) readReferencedFile(ctx context.Context, file importer.File) ([
 		}
 		return s.AddText(ctx, file, data)
 	}
-	imported, err := s.source.ImportScene(ctx, file)
-	if err != nil {
-		return nil, err
-	}
-	s.result.Warnings.Merge(imported.Warnings)
-	scale := geom.NewUniformScale(float64(cmp.Or(imported.Unit, scene.Millimetre)))
-	return []*scene.Node{{Transform: &scale, Children: imported.Roots}}, nil
+	return []*scene.Node{s.source.ImportNode(ctx, file, scene.Millimetre, &s.result.Warnings)}, nil
 }
 
 // indexExternalFiles returns the names of the files that are attached to each product definition.

@@ -4,30 +4,13 @@ import (
 	"cmp"
 	"crypto/sha256"
 	"slices"
+	"strconv"
 
 	"golang.org/x/sync/errgroup"
 )
 
-const (
-	// maxShardBytes bounds the memory of one occt-draw process, and lets the shards of a large file balance the workers.
-	maxShardBytes = 2 << 20
-
-	shardHeader = `ISO-10303-21;
-HEADER;
-FILE_DESCRIPTION((''),'2;1');
-FILE_NAME('','',(''),(''),'','','');
-FILE_SCHEMA(('AUTOMOTIVE_DESIGN'));
-ENDSEC;
-DATA;
-#1=APPLICATION_CONTEXT('');
-#2=PRODUCT_CONTEXT('',#1,'mechanical');
-#3=PRODUCT_DEFINITION_CONTEXT('part definition',#1,'design');
-#4=GEOMETRIC_REPRESENTATION_CONTEXT('','',3);
-`
-	// defaultContextID is the last entity of shardHeader.
-	defaultContextID = 4
-	shardFooter      = "ENDSEC;\nEND-ISO-10303-21;\n"
-)
+// maxShardBytes bounds the memory of one occt-draw process, and lets the shards of a large file balance the workers.
+const maxShardBytes = 2 << 20
 
 // bodyGroup is a set of bodies with equal text, which share one mesh.
 type bodyGroup struct {
@@ -50,7 +33,7 @@ func groupEqualBodies(bodies []*body, workerCount int) []*bodyGroup {
 		workers.Go(func() error {
 			current.resolveColors()
 			current.offset = calculateOffset(current)
-			writer := bodyWriter{lastID: defaultContextID}
+			writer := NewWriter()
 			writer.addBody(current)
 			digests[index], byteCounts[index] = sha256.Sum256(writer.text), len(writer.text)
 			return nil
@@ -90,14 +73,9 @@ func splitIntoShards(groups []*bodyGroup, shardCount int) []*shard {
 
 // writeText returns a STEP file with one product for each group, named by its index.
 func (s *shard) writeText() []byte {
-	writer := bodyWriter{text: append(make([]byte, 0, s.byteCount*5/4), shardHeader...), lastID: defaultContextID}
+	writer := NewWriter()
 	for index, group := range s.groups {
-		representationID := writer.addBody(group.bodies[0])
-		productID := writer.addEntity("PRODUCT('%d','%[1]d','',(#2))", index)
-		formationID := writer.addEntity("PRODUCT_DEFINITION_FORMATION('','',#%d)", productID)
-		definitionID := writer.addEntity("PRODUCT_DEFINITION('design','',#%d,#3)", formationID)
-		shapeID := writer.addEntity("PRODUCT_DEFINITION_SHAPE('','',#%d)", definitionID)
-		writer.addEntity("SHAPE_DEFINITION_REPRESENTATION(#%d,#%d)", shapeID, representationID)
+		writer.AddProduct(strconv.Itoa(index), writer.addBody(group.bodies[0]))
 	}
-	return append(writer.text, shardFooter...)
+	return writer.Finish()
 }

@@ -95,7 +95,7 @@ func (b *treeBuilder) buildDefinition(ctx context.Context, definition part21.Ent
 		}
 		node.SingleComponent = len(node.Children) > 0 && len(usages) == 0 && len(shapes.isPlacedByMapping) == 0
 		if len(node.Children) == 0 {
-			node.Children = b.readExternalGeometry(ctx, definition, node.Name)
+			b.session.AttachFile(ctx, node, b.uploadFile, b.externalFiles[definition])
 		}
 		return node
 	})
@@ -117,28 +117,6 @@ func (b *treeBuilder) buildUsage(ctx context.Context, usage part21.Entity) *scen
 func (b *treeBuilder) buildOccurrence(ctx context.Context, definition part21.Entity) *scene.Node {
 	b.isChild[definition] = true
 	return new(*b.buildDefinition(ctx, definition))
-}
-
-// readExternalGeometry returns the roots of the first attached file that is in the upload. A single root takes name,
-// which makes it one component with the referring product.
-func (b *treeBuilder) readExternalGeometry(ctx context.Context, definition part21.Entity, name string) []*scene.Node {
-	fileNames := b.externalFiles[definition]
-	if len(fileNames) == 0 {
-		return nil
-	}
-	index := slices.IndexFunc(fileNames, func(fileName string) bool {
-		_, found := b.session.source.Upload.Find(b.uploadFile, fileName)
-		return found
-	})
-	roots := b.session.AddReference(ctx, b.uploadFile, fileNames[max(index, 0)])
-	if len(roots) != 1 || name == "" {
-		return roots
-	}
-	root := *roots[0]
-	root.Name, root.Properties = name, slices.DeleteFunc(slices.Clone(root.Properties), func(property scene.Property) bool {
-		return slices.Contains(b.listProperties(definition), property)
-	})
-	return []*scene.Node{&root}
 }
 
 // buildOnce returns the cached node of entity, or an empty node if entity contains itself.

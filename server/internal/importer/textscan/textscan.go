@@ -132,3 +132,9 @@ func (s *Scanner) recordError(expected string, word []byte) {
 		s.err = fmt.Errorf("expected %s, found %.40q", expected, word)
 	}
 }
+
+// Reset moves the scanner to the start of text and keeps its error, so that one check covers many short texts.
+func (s *Scanner) Reset(text string) *Scanner {
+	s.remaining = []byte(text)
+	return s
+}

@@ -106,9 +106,16 @@ func decodeTexture(data []byte) (*Texture, error) {
 // MeanColor returns the mean colour of the image multiplied by tint.
 func (t *Texture) MeanColor(tint scene.Color) scene.Color { return applyTint(t.mean, tint) }
 
-// CalculateVertexColors gives each vertex the mean colour of the image under its triangles, multiplied by tint.
-// The indices of the triangles must be in range of coordinates.
-func (t *Texture) CalculateVertexColors(indices []uint32, coordinates []Coordinate, tint scene.Color) []scene.Color {
+// Apply colours a valid primitive with the image multiplied by tint. Given a coordinate per vertex, each vertex takes
+// the mean colour under its triangles. Otherwise the primitive takes the mean colour of the image.
+func (t *Texture) Apply(primitive *scene.Primitive, coordinates []Coordinate, tint scene.Color) {
+	primitive.Color = new(t.MeanColor(tint))
+	if len(coordinates) == len(primitive.Positions) {
+		primitive.VertexColors = t.calculateVertexColors(primitive.Indices, coordinates, tint)
+	}
+}
+
+func (t *Texture) calculateVertexColors(indices []uint32, coordinates []Coordinate, tint scene.Color) []scene.Color {
 	sums := make([]geom.Vec3, len(coordinates))
 	triangleCounts := make([]float64, len(coordinates))
 	for offset := 0; offset+3 <= len(indices); offset += 3 {
@@ -134,13 +141,30 @@ func (t *Texture) sampleTriangle(a, b, c Coordinate) geom.Vec3 {
 	}
 	var sum geom.Vec3
 	for _, weights := range sampleWeights {
-		u := (a.U*weights[0] + b.U*weights[1] + c.U*weights[2]) / 6
-		v := (a.V*weights[0] + b.V*weights[1] + c.V*weights[2]) / 6
-		x := int((u - math.Floor(u)) * float64(t.pixels.Rect.Dx()))
-		y := int((v - math.Floor(v)) * float64(t.pixels.Rect.Dy()))
-		sum = sum.Add(convertPixel(t.pixels.NRGBAAt(x, y)))
+		sum = sum.Add(convertPixel(t.getPixel(Coordinate{
+			U: (a.U*weights[0] + b.U*weights[1] + c.U*weights[2]) / 6,
+			V: (a.V*weights[0] + b.V*weights[1] + c.V*weights[2]) / 6,
+		})))
 	}
 	return sum.Scale(1 / float64(len(sampleWeights)))
+}
+
+// SampleColor returns the opaque colour at a coordinate.
+func (t *Texture) SampleColor(coordinate Coordinate) scene.Color {
+	pixel := t.getPixel(coordinate)
+	return scene.Color{R: pixel.R, G: pixel.G, B: pixel.B, A: 255}
+}
+
+func (t *Texture) getPixel(coordinate Coordinate) color.NRGBA {
+	return t.pixels.NRGBAAt(wrapCoordinate(coordinate.U, t.pixels.Rect.Dx()), wrapCoordinate(coordinate.V, t.pixels.Rect.Dy()))
+}
+
+// wrapCoordinate returns a pixel index. The coordinate 1 is the far edge of the image, not the start of its repeat.
+func wrapCoordinate(value float64, pixelCount int) int {
+	if value != 1 {
+		value -= math.Floor(value)
+	}
+	return min(int(value*float64(pixelCount)), pixelCount-1)
 }
 
 func convertPixel(pixel color.NRGBA) geom.Vec3 {

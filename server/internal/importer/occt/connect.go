@@ -1,0 +1,64 @@
+package occt
+
+import (
+	"math"
+
+	"cutaway/server/internal/geom"
+	"cutaway/server/internal/scene"
+)
+
+// connectionTolerance is the fraction of the overall size within which two vertices count as shared.
+const connectionTolerance = 1e-5
+
+// groupConnectedFaces returns one mesh for each set of faces that are connected through shared vertices.
+func groupConnectedFaces(faces []scene.Primitive) []*scene.Mesh {
+	bounds := geom.NewEmptyBox()
+	for _, face := range faces {
+		for _, position := range face.Positions {
+			bounds = bounds.Extend(position)
+		}
+	}
+	cellSize := bounds.Size().Length() * connectionTolerance
+	sets := newDisjointSets(len(faces))
+	facesByCell := map[geom.Vec3]int{}
+	for faceIndex, face := range faces {
+		for _, position := range face.Positions {
+			cell := geom.NewVec3(math.Round(position.X/cellSize), math.Round(position.Y/cellSize), math.Round(position.Z/cellSize))
+			if otherIndex, found := facesByCell[cell]; found {
+				sets[sets.findRoot(faceIndex)] = sets.findRoot(otherIndex)
+			}
+			facesByCell[cell] = faceIndex
+		}
+	}
+
+	var meshes []*scene.Mesh
+	meshesByRoot := map[int]*scene.Mesh{}
+	for faceIndex, face := range faces {
+		root := sets.findRoot(faceIndex)
+		if meshesByRoot[root] == nil {
+			meshesByRoot[root] = &scene.Mesh{}
+			meshes = append(meshes, meshesByRoot[root])
+		}
+		meshesByRoot[root].Primitives = append(meshesByRoot[root].Primitives, face)
+	}
+	return meshes
+}
+
+// disjointSets is a union-find forest that holds the parent of each element.
+type disjointSets []int
+
+func newDisjointSets(elementCount int) disjointSets {
+	sets := make(disjointSets, elementCount)
+	for element := range sets {
+		sets[element] = element
+	}
+	return sets
+}
+
+func (s disjointSets) findRoot(element int) int {
+	for s[element] != element {
+		s[element] = s[s[element]]
+		element = s[element]
+	}
+	return element
+}
