@@ -39,7 +39,7 @@ const UNIMPLEMENTED_PARAMETERS = [
   'VERTEX_ARRAY_BINDING',
 ] as const;
 
-/** Makes gl throw on the calls that work in a browser but not on a phone, and offer no extensions. */
+/** Makes gl throw on the calls that work in a browser but not on a phone, and enable no extension. */
 export function restrictToExpoGl(gl: WebGL2RenderingContext): WebGL2RenderingContext {
   function rejectCalls(methodName: string, isRejected: (callArguments: unknown[]) => boolean): void {
     const method = Reflect.get(gl, methodName);
@@ -57,6 +57,7 @@ export function restrictToExpoGl(gl: WebGL2RenderingContext): WebGL2RenderingCon
   rejectCalls('bufferSubData', callArguments => callArguments.length > 3);
   const partialUpdateParameters: unknown[] = [gl.UNPACK_ROW_LENGTH, gl.UNPACK_SKIP_PIXELS, gl.UNPACK_SKIP_ROWS];
   rejectCalls('pixelStorei', ([name, value]) => partialUpdateParameters.includes(name) && value !== 0);
-  gl.getExtension = () => null;
+  // Like expo-gl, claim the extension that three asks for at startup without enabling it.
+  Reflect.set(gl, 'getExtension', (name: string) => (name === 'EXT_color_buffer_float' ? {} : null));
   return gl;
 }

@@ -94,6 +94,9 @@ export function parseGlbLayout(jsonChunk: Uint8Array): GlbLayout {
         layout.batches.push(parseBatch(document, node, document.meshes[node.mesh].primitives[0], takeRange));
       }
     }
+    if (layout.batches.length === 0) {
+      throw new RangeError('no node has a mesh');
+    }
     return layout;
   } catch (cause) {
     throw new InvalidPackageError(`GLB document is invalid: ${String(cause)}`, { cause });

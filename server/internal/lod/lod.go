@@ -46,6 +46,7 @@ func ChooseBudgets(triangleCount int) []int {
 func (b Builder) BuildLevels(ctx context.Context, instances []optimize.Instance, budgets []int) ([][]optimize.Instance, error) {
 	var levels [][]optimize.Instance
 	for _, budget := range budgets {
+		instances = selectLargestInstances(instances, budget)
 		reductions := planReductions(instances, budget)
 		if err := b.runReductions(ctx, reductions); err != nil {
 			return nil, fmt.Errorf("reduce to %d triangles: %w", budget, err)
@@ -62,7 +63,7 @@ func (b Builder) BuildLevels(ctx context.Context, instances []optimize.Instance,
 type reduction struct {
 	source           *optimize.Geometry
 	maxTriangleCount int
-	// result is nil where the level leaves the geometry out. center is its origin in the coordinates of source.
+	// result is nil where no triangle is left. center is its origin in the coordinates of source.
 	result *optimize.Geometry
 	center geom.Vec3
 }

@@ -1,7 +1,10 @@
 package lod
 
 import (
+	"cmp"
 	"math"
+	"math/rand/v2"
+	"slices"
 
 	"cutaway/server/internal/geom"
 	"cutaway/server/internal/scene/optimize"
@@ -10,9 +13,9 @@ import (
 const (
 	// boxTriangleCount is the least that a geometry is reduced to.
 	boxTriangleCount = 12
-	// A geometry whose share of the budget is below minTriangleShare is too small to be missed, and is left out.
-	minTriangleShare = 2
-	bisectionCount   = 40
+	// maxBoxFraction is the part of a budget that boxes may take. The rest keeps the shape of the large parts.
+	maxBoxFraction = 0.8
+	bisectionCount = 40
 )
 
 // usage describes how a model uses one geometry.
@@ -27,11 +30,24 @@ type usage struct {
 // allowTriangles returns the geometry's triangle count at density, in triangles per unit of size. A large, simple
 // part such as a wall therefore stays whole, and small, intricate parts give up the most.
 func (u *usage) allowTriangles(density float64) int {
-	share := density * u.worldSize
-	if share < minTriangleShare {
-		return 0
+	return int(min(float64(len(u.geometry.Indices)/3), max(density*u.worldSize, boxTriangleCount)))
+}
+
+// selectLargestInstances leaves out the smallest instances where the budget cannot give every one a box.
+func selectLargestInstances(instances []optimize.Instance, budget int) []optimize.Instance {
+	maxInstanceCount := int(maxBoxFraction*float64(budget)) / boxTriangleCount
+	if len(instances) <= maxInstanceCount {
+		return instances
 	}
-	return int(min(float64(len(u.geometry.Indices)/3), max(share, boxTriangleCount)))
+	worldSizes := map[*optimize.Geometry]float64{}
+	for _, item := range collectUsages(instances) {
+		worldSizes[item.geometry] = item.worldSize
+	}
+	// Shuffling first thins out equal parts evenly, instead of removing one end of the model.
+	selected := slices.Clone(instances)
+	rand.New(rand.NewPCG(0, 0)).Shuffle(len(selected), func(a, b int) { selected[a], selected[b] = selected[b], selected[a] })
+	slices.SortStableFunc(selected, func(a, b optimize.Instance) int { return cmp.Compare(worldSizes[b.Geometry], worldSizes[a.Geometry]) })
+	return selected[:maxInstanceCount]
 }
 
 // planReductions returns the geometries that must lose triangles for instances to fit budget.

@@ -27,7 +27,7 @@ const maxCollapsedTriangleCount = 1_000_000
 
 // runReductions fills in the result of each reduction, using one adapter process per core.
 func (b Builder) runReductions(ctx context.Context, reductions []*reduction) error {
-	pending := slices.DeleteFunc(slices.Clone(reductions), func(item *reduction) bool { return item.maxTriangleCount == 0 })
+	pending := slices.Clone(reductions)
 	slices.SortStableFunc(pending, func(a, b *reduction) int { return cmp.Compare(len(b.source.Indices), len(a.source.Indices)) })
 	shards := make([][]*reduction, min(len(pending), runtime.GOMAXPROCS(0)))
 	for index, item := range pending {

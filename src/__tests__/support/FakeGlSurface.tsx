@@ -10,8 +10,16 @@ export function createRecordingGl() {
   return recorder;
 }
 
-export function FakeGlSurface({ onContextCreate }: GlSurfaceProps) {
-  const reportContext = useEffectEvent(onContextCreate);
-  useEffect(() => reportContext(createRecordingGl().surface), []);
+interface FakeGlSurfaceProps extends GlSurfaceProps {
+  onRecorderCreate?: (recorder: RecordingGl) => void;
+}
+
+export function FakeGlSurface({ onContextCreate, onRecorderCreate }: FakeGlSurfaceProps) {
+  const createContext = useEffectEvent(() => {
+    const recorder = createRecordingGl();
+    onRecorderCreate?.(recorder);
+    onContextCreate(recorder.surface);
+  });
+  useEffect(() => createContext(), []);
   return null;
 }

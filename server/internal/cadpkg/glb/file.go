@@ -40,7 +40,12 @@ func NewFile(instances []optimize.Instance, unit scene.Unit, componentTable []by
 	if err != nil {
 		return nil, fmt.Errorf("encode glTF document: %w", err)
 	}
-	file := &File{batches: batches, jsonChunk: appendPadding(jsonChunk, ' '), componentTable: componentTable, binaryByteLength: binaryByteLength}
+	file := &File{
+		batches:          batches,
+		jsonChunk:        appendPadding(jsonChunk, ' '),
+		componentTable:   componentTable,
+		binaryByteLength: binaryByteLength,
+	}
 	file.ByteLength = fileHeaderByteLength + 2*chunkHeaderByteLength + len(file.jsonChunk) + binaryByteLength
 	if file.ByteLength > math.MaxUint32 {
 		return nil, failure.New(failure.ModelTooLarge, "GLB length %d exceeds the format's 32-bit limit", file.ByteLength)
