@@ -12,4 +12,5 @@ type sample struct {
 // samples is the library of the demo login, in the order in which the app lists it.
 var samples = []sample{
 	{fileName: "gearbox.step", modelName: "Reduction gearbox"},
+	{fileName: "house.ifc", modelName: "Garden house"},
 }

@@ -7,14 +7,14 @@ XNewDoc document
 
 set blue_paint {"Cast iron EN-GJL-250" 7.2 52 112 178 1}
 set light_blue_paint {"Cast iron EN-GJL-250" 7.2 84 152 214 1}
-set orange_paint {"Aluminium EN AC-46000" 2.7 242 132 48 1}
+set aluminium {"Aluminium EN AC-46000" 2.7 238 242 248 1}
 set steel {"Steel C45" 7.85 200 207 216 1}
 set gear_steel {"Steel 16MnCr5" 7.85 142 154 170 1}
 set bearing_steel {"Steel 100Cr6" 7.81 226 230 236 1}
 set black_steel {"Steel 8.8, black oxide" 7.85 66 72 84 1}
-set bronze {"Bronze CuSn12" 8.7 230 178 76 1}
-set key_steel {"Steel C45K" 7.85 220 68 58 1}
-set red_plastic {"Polyamide 66" 1.14 220 68 58 1}
+set yellow_steel {"Steel C15E, yellow zinc" 7.85 240 208 84 1}
+set bronze {"Bronze CuSn12" 8.7 222 192 96 1}
+set key_steel {"Steel C45K" 7.85 126 104 200 1}
 set clear_plastic {"Polycarbonate" 1.2 200 230 245 0.3}
 
 set input_x -85
@@ -112,7 +112,7 @@ proc define_cover {name bearing_radius boss_radius screw_count shaft_radius} {
         $boss_radius 75 $boss_radius-1.5 76.5 $bearing_radius 76.5 $bearing_radius-3 81 $shaft_radius 81]
     set screw_circle [list $boss_radius-6.5 $screw_count [expr {180 / $screw_count}]]
     set cover [cut_shapes [create_revolution $section] {*}[repeat_on_circle [create_cylinder 2.7 69 78] {*}$screw_circle]]
-    define_assembly "$name with screws" [define_part $name $::orange_paint $cover] \
+    define_assembly "$name with screws" [define_part $name $::aluminium $cover] \
         {*}[repeat_on_circle [translate_shape $::cap_screw 0 0 76.5] {*}$screw_circle]
 }
 
@@ -128,7 +128,7 @@ set large_bearings [list [translate_shape $large_bearing 0 0 54] [translate_shap
 set window_holes [lmap {x y} $window_screw_positions {translate_shape [create_cylinder 2.7 0 12] $x $y 0}]
 set window [define_assembly "Inspection window" \
     [define_part "Window pane" $clear_plastic [cut_shapes [create_rounded_plate -70 -44 70 44 9 4 7] {*}$window_holes]] \
-    [define_part "Window frame" $orange_paint [cut_shapes [create_rounded_plate -70 -44 70 44 9 7 10] \
+    [define_part "Window frame" $aluminium [cut_shapes [create_rounded_plate -70 -44 70 44 9 7 10] \
         [create_rounded_plate -54 -28 54 28 8 6 11] {*}$window_holes]] \
     {*}[lmap {x y} $window_screw_positions {translate_shape $cap_screw $x $y 10}]]
 set lifting_eye [fuse_shapes [create_revolution {0 -10 5 -10 5 0 12 0 12 3 7 9 0 9}] \
@@ -138,8 +138,8 @@ set housing [define_assembly "Housing" \
     [define_part "Lower housing" $blue_paint [create_lower_housing]] \
     [define_part "Upper housing" $light_blue_paint [create_upper_housing]] \
     [align_with_roof $window] \
-    [translate_shape [define_part "Lifting eye M10" $steel $lifting_eye] 118 0 107] \
-    [translate_shape [align_with_shaft [define_part "Oil level plug" $red_plastic $oil_plug] 55] 0 0 -68] \
+    [translate_shape [define_part "Lifting eye M10" $yellow_steel $lifting_eye] 118 0 107] \
+    [translate_shape [align_with_shaft [define_part "Oil level plug" $bronze $oil_plug] 55] 0 0 -68] \
     [define_assembly "Flange fasteners" \
         {*}[lmap {x y} $flange_bolt_positions {translate_shape $hex_bolt $x $y 10}] \
         {*}[lmap {x y} $flange_bolt_positions {translate_shape [flip_shape $hex_nut] $x $y -10}]]]
