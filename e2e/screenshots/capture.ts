@@ -14,7 +14,11 @@ const COLOR_SCHEMES = ['light', 'dark'] as const;
 const SETTLE_TIME_MS = 400;
 
 /** Writes the current state to screenshots/SIZE-SCHEME/`name`.png for each device size and colour scheme. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  waitUntilDrawn?: (page: Page) => Promise<unknown>,
+): Promise<void> {
   const session = await page.context().newCDPSession(page);
   for (const { width, height, insets } of DEVICES) {
     await page.setViewportSize({ width, height });
@@ -22,6 +26,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_TIME_MS);
+      await waitUntilDrawn?.(page);
       const outputDirectory = path.join(REPOSITORY_ROOT, 'screenshots', `${width}x${height}-${colorScheme}`);
       await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
     }
