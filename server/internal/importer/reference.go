@@ -3,6 +3,7 @@ package importer
 import (
 	"cmp"
 	"context"
+	"net/url"
 
 	"cutaway/server/internal/geom"
 	"cutaway/server/internal/scene"
@@ -20,4 +21,13 @@ func (s Source) ImportNode(ctx context.Context, file File, unit scene.Unit, warn
 	warnings.Merge(imported.Warnings)
 	unit = cmp.Or(unit, scene.Millimetre)
 	return &scene.Node{Transform: new(geom.NewUniformScale(float64(cmp.Or(imported.Unit, unit) / unit))), Children: imported.Roots}
+}
+
+// UnescapeURI decodes the percent escapes of a reference. Some exporters write plain file names, which may hold a bare
+// "%": those are returned as they are.
+func UnescapeURI(uri string) string {
+	if unescaped, err := url.PathUnescape(uri); err == nil {
+		return unescaped
+	}
+	return uri
 }

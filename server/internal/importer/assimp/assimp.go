@@ -2,6 +2,7 @@
 package assimp
 
 import (
+	"cmp"
 	"context"
 	"os"
 	"path/filepath"
@@ -19,15 +20,24 @@ const outputName = "output.glb"
 
 var (
 	uniqueSuffixPattern  = regexp.MustCompile(`(_inst_\d+|_node(_\d+)?)$`)
-	generatedNamePattern = regexp.MustCompile(`^(RootNode$|<.*>$|Pivot-|\$\$\$DUMMY|\$ColladaAutoName|nodes\[)|\$AssimpFbx\$`)
+	generatedNamePattern = regexp.MustCompile(`^(RootNode$|<.*>$|Pivot-|3DSMesh_|\$\$\$DUMMY|\$ColladaAutoName|nodes\[)|\$AssimpFbx\$`)
 )
 
-// Convert reads data, which is in the format that extension denotes. The scene is marked as metres and Y up, which the
-// caller corrects where Assimp does not convert to them.
+// Options describes an input format.
+type Options struct {
+	Extension string
+	// HasNormals is true for a format that stores normals. Those that Assimp derives itself round off sharp edges.
+	HasNormals bool
+	// NodeNames and MeshNames give the file's own name of a node, by the name that Assimp gives to it or to its mesh.
+	NodeNames, MeshNames map[string]string
+}
+
+// Convert reads data. The scene is marked as metres and Y up, which the caller corrects where Assimp does not convert
+// to them.
 //
 // Assimp sees only a copy of the file. It passes texture names through, and package gltf looks them up in the upload.
-func Convert(ctx context.Context, source importer.Source, extension string, data []byte) (*scene.Scene, error) {
-	inputName := "input." + extension
+func Convert(ctx context.Context, source importer.Source, data []byte, options Options) (*scene.Scene, error) {
+	inputName := "input." + options.Extension
 	if err := os.WriteFile(filepath.Join(source.WorkDirectory, inputName), data, 0o600); err != nil {
 		return nil, failure.New(failure.StorageFailed, "%v", err)
 	}
@@ -47,25 +57,28 @@ func Convert(ctx context.Context, source importer.Source, extension string, data
 		return nil, err
 	}
 	for _, root := range result.Roots {
-		tidyTree(root, extension == "fbx" || extension == "dae")
+		tidyTree(root, options)
 	}
 	return result, nil
 }
 
-// tidyTree undoes the additions of Assimp. Its nodes for roots and pivots lose their names, which merges them away.
-// The normals that it derives from smoothing groups round off sharp edges, so they are dropped.
-func tidyTree(node *scene.Node, keepNormals bool) {
-	node.Name = uniqueSuffixPattern.ReplaceAllString(node.Name, "")
-	if generatedNamePattern.MatchString(node.Name) {
-		node.Name = ""
+// tidyTree undoes the changes of Assimp. Its nodes for roots and pivots lose their names, which merges them away.
+func tidyTree(node *scene.Node, options Options) {
+	name, isKnown := options.NodeNames[node.Name]
+	if !isKnown {
+		node.Name = uniqueSuffixPattern.ReplaceAllString(node.Name, "")
+		name, isKnown = options.NodeNames[node.Name]
+	}
+	if isKnown || generatedNamePattern.MatchString(node.Name) {
+		node.Name = name
 	}
 	if node.Mesh != nil {
-		node.Mesh.Name = ""
-		for index := 0; index < len(node.Mesh.Primitives) && !keepNormals; index++ {
+		node.Name, node.Mesh.Name = cmp.Or(node.Name, options.MeshNames[node.Mesh.Name]), ""
+		for index := 0; index < len(node.Mesh.Primitives) && !options.HasNormals; index++ {
 			node.Mesh.Primitives[index].Normals = nil
 		}
 	}
 	for _, child := range node.Children {
-		tidyTree(child, keepNormals)
+		tidyTree(child, options)
 	}
 }

@@ -2,7 +2,7 @@
 package dae
 
 import (
-	"bytes"
+	"cmp"
 	"context"
 
 	"cutaway/server/internal/failure"
@@ -22,9 +22,25 @@ func Import(ctx context.Context, source importer.Source) (*scene.Scene, error) {
 	if err != nil {
 		return nil, err
 	}
-	// Assimp would draw the nodes of a document without meshes as a skeleton.
-	if bytes.Contains(data, []byte("</COLLADA>")) && !bytes.Contains(data, []byte("<mesh")) {
-		return nil, failure.New(failure.NoGeometry, "COLLADA document has no mesh")
+	// Assimp names a node by its ID, such as "ID27", rather than by its name.
+	options := assimp.Options{Extension: "dae", HasNormals: true, NodeNames: map[string]string{}}
+	hasMesh := false
+	_, err = xmltree.ParseStream(data, func(element *xmltree.Element) bool {
+		switch id, name := element.Attribute("id"), element.Attribute("name"); element.Name() {
+		case "node":
+			options.NodeNames[id] = cmp.Or(name, id)
+		case "visual_scene":
+			options.NodeNames[id] = ""
+		case "mesh":
+			hasMesh = true
+		}
+		return true
+	})
+	if err != nil {
+		return nil, err
 	}
-	return assimp.Convert(ctx, source, "dae", data)
+	if !hasMesh {
+		return nil, failure.New(failure.NoGeometry, "COLLADA document has no mesh") // Assimp would draw a skeleton.
+	}
+	return assimp.Convert(ctx, source, data, options)
 }

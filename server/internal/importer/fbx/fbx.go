@@ -21,7 +21,7 @@ const minVersion = 7100
 
 var (
 	binarySignature    = []byte("Kaydara FBX Binary  \x00\x1A\x00")
-	textVersionPattern = regexp.MustCompile(`FBXVersion:\s*(\d+)`)
+	textVersionPattern = regexp.MustCompile(`(?s)^\s*(?:;.*?)?FBXHeaderExtension:.*?FBXVersion:\s*(\d+)`)
 	upAxesByIndex      = map[float64]scene.UpAxis{0: scene.XUp, 1: scene.YUp, 2: scene.ZUp}
 )
 
@@ -37,7 +37,7 @@ func Import(ctx context.Context, source importer.Source) (*scene.Scene, error) {
 	if version := readVersion(data[:min(len(data), importer.HeaderSize)]); version != 0 && version < minVersion {
 		return nil, failure.New(failure.VersionNotSupported, "FBX version %d is older than %d", version, minVersion)
 	}
-	result, err := assimp.Convert(ctx, source, "fbx", data)
+	result, err := assimp.Convert(ctx, source, data, assimp.Options{Extension: "fbx", HasNormals: true})
 	if err != nil {
 		return nil, err
 	}

@@ -18,6 +18,9 @@ const (
 	viewPath     = "GuiDocument.xml"
 )
 
+// datumTypes are reference geometry whose saved shape is an infinite face.
+var datumTypes = []string{"PartDesign::Plane", "PartDesign::CoordinateSystem"}
+
 type document struct {
 	file          importer.File
 	container     *archive.Archive
@@ -30,6 +33,7 @@ type object struct {
 	document                   *document
 	name                       string
 	properties, viewProperties map[string]*xmltree.Element
+	isDatum                    bool
 }
 
 func readDocument(file importer.File) (*document, error) {
@@ -49,6 +53,11 @@ func readDocument(file importer.File) (*document, error) {
 	for element := range root.FindAll("ObjectData", "Object") {
 		current := &object{document: parsed, name: element.Attribute("name"), properties: indexProperties(element)}
 		parsed.objects, parsed.objectsByName[current.name] = append(parsed.objects, current), current
+	}
+	for element := range root.FindAll("Objects", "Object") {
+		if current := parsed.objectsByName[element.Attribute("name")]; current != nil {
+			current.isDatum = slices.Contains(datumTypes, element.Attribute("type"))
+		}
 	}
 	views, _ := parsed.parseEntry(viewPath) // A document that was saved without the user interface has no views.
 	for element := range views.FindAll("ViewProviderData", "ViewProvider") {

@@ -6,7 +6,6 @@ import (
 	"strconv"
 
 	"cutaway/server/internal/archive"
-	"cutaway/server/internal/geom"
 	"cutaway/server/internal/importer"
 	"cutaway/server/internal/importer/occt"
 	"cutaway/server/internal/scene"
@@ -74,13 +73,13 @@ func (b *treeBuilder) meshShapes(ctx context.Context, source importer.Source) er
 	for index, pending := range b.shapes {
 		root := rootsByName[strconv.Itoa(index)]
 		if root == nil {
-			b.result.Warnings.Add(warning.GeometrySkipped, "Left out %s, which could not be meshed.", pending.node.Name)
+			b.result.Warnings.Add(warning.GeometrySkipped, "Left out %s, which could not be meshed.", pending.owner.getLabel())
 			continue
 		}
 		if colors := pending.owner.listFaceColors(); len(colors) == len(occt.ListPrimitives(root)) {
 			applyFaceColors(root, colors)
 		}
-		pending.node.Children = []*scene.Node{{Transform: new(geom.NewUniformScale(float64(scene.Metre))), Children: []*scene.Node{root}}}
+		pending.node.Children = []*scene.Node{root}
 	}
 	occt.AddFailedFaceWarning(&b.result.Warnings, meshed.FailedFaceCount)
 	return nil

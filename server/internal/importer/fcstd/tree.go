@@ -11,7 +11,7 @@ import (
 	"cutaway/server/internal/warning"
 )
 
-// pendingShape is a BREP shape whose mesh goes below node.
+// pendingShape is a BREP shape whose mesh, in metres, goes below node.
 type pendingShape struct {
 	owner *object
 	node  *scene.Node
@@ -136,8 +136,9 @@ func (b *treeBuilder) buildGeometry(current *object) *scene.Node {
 	if errors.Join(shapeErr, meshErr) != nil {
 		b.result.Warnings.Add(warning.GeometrySkipped, "Left out %s, whose saved shape is damaged.", node.Name)
 	}
-	if hasFaces(shapeData) {
-		b.shapes = append(b.shapes, pendingShape{owner: current, node: node, data: shapeData})
+	if hasFaces(shapeData) && !current.isDatum {
+		node.Children = []*scene.Node{{Transform: new(geom.NewUniformScale(float64(scene.Metre)))}}
+		b.shapes = append(b.shapes, pendingShape{owner: current, node: node.Children[0], data: shapeData})
 	}
 	return node
 }

@@ -6,7 +6,6 @@ import (
 	"encoding/binary"
 	"encoding/json"
 	"fmt"
-	"net/url"
 	"os"
 	"regexp"
 	"strings"
@@ -96,7 +95,7 @@ func loadURI(source importer.Source, uri string) ([]byte, error) {
 		_, payload, _ := strings.Cut(uri, ",")
 		return base64.RawStdEncoding.DecodeString(strings.TrimRight(payload, "="))
 	}
-	reference := unescapeURI(uri)
+	reference := importer.UnescapeURI(uri)
 	file, found := source.Upload.Resolve(source.File, reference)
 	if !found {
 		return nil, failure.NewMissingFiles([]string{importer.GetBaseName(reference)})
@@ -105,14 +104,6 @@ func loadURI(source importer.Source, uri string) ([]byte, error) {
 }
 
 func isDataURI(uri string) bool { return strings.HasPrefix(uri, "data:") }
-
-// unescapeURI decodes percent escapes. Some exporters write plain file names, which may hold a bare "%".
-func unescapeURI(uri string) string {
-	if unescaped, err := url.PathUnescape(uri); err == nil {
-		return unescaped
-	}
-	return uri
-}
 
 // getElement returns elements[index], or an error that names the collection.
 func getElement[T any](elements []T, index int, collectionName string) (T, error) {

@@ -16,8 +16,8 @@ var assetPattern = regexp.MustCompile(`(?s)^\s*\{.*"asset"\s*:\s*\{`)
 
 // Options describes how a converter program's output departs from the specification.
 type Options struct {
-	// LegacyMaterials is for materials copied from an older format: colours are sRGB rather than linear, and a texture
-	// replaces the material's colour rather than multiplying it.
+	// LegacyMaterials is for materials copied from an older format: colours are sRGB rather than linear, a texture
+	// replaces the material's colour rather than multiplying it, and an opacity of 0 is an inverted 1.
 	LegacyMaterials bool
 }
 
@@ -58,7 +58,7 @@ func ListReferences(_ context.Context, source importer.Source) ([]string, error)
 	var references []string
 	addReference := func(uri string) {
 		if uri != "" && !isDataURI(uri) {
-			references = append(references, unescapeURI(uri))
+			references = append(references, importer.UnescapeURI(uri))
 		}
 	}
 	for _, buffer := range content.Buffers {

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"fmt"
 
+	"cutaway/server/internal/importer"
 	"cutaway/server/internal/importer/texture"
 	"cutaway/server/internal/scene"
 )
@@ -21,9 +22,14 @@ func (b *builder) applyMaterial(target *scene.Primitive, definition primitive) e
 		if surface, err = getElement(b.Materials, *definition.Material, "materials"); err != nil {
 			return err
 		}
-		target.Color = new(b.convertColor(surface.calculateFactor()))
 	}
 	factor := surface.calculateFactor()
+	if b.options.LegacyMaterials && factor[3] == 0 {
+		factor[3] = 1
+	}
+	if definition.Material != nil {
+		target.Color = new(b.convertColor(factor))
+	}
 	reference := cmp.Or(surface.PBRMetallicRoughness.BaseColorTexture, surface.Extensions.SpecularGlossiness.DiffuseTexture)
 	if image := b.loadTexture(reference); image != nil {
 		if b.options.LegacyMaterials {
@@ -109,7 +115,7 @@ func (b *builder) loadImage(index int) *texture.Texture {
 	case isDataURI(image.URI):
 		data, _ = loadURI(b.source, image.URI)
 	case image.URI != "":
-		return b.textureLoader.LoadFile(b.source.File, unescapeURI(image.URI))
+		return b.textureLoader.LoadFile(b.source.File, importer.UnescapeURI(image.URI))
 	}
 	return b.textureLoader.LoadBytes(data)
 }

@@ -41,7 +41,6 @@ type mesher struct {
 	elementCount int
 	elements     map[part21.Entity]element
 	meshesByID   map[uint32]*scene.Mesh
-	skipped      []part21.Entity
 }
 
 func newMesher(source importer.Source) *mesher {
@@ -63,8 +62,10 @@ func (m *mesher) meshElements(ctx context.Context, building *model, fileSize int
 	if err := workers.Wait(); err != nil {
 		return nil, err
 	}
-	for _, object := range m.skipped {
-		warnings.Add(warning.GeometrySkipped, "Left out %s, which could not be meshed.", building.getName(object, "an element"))
+	for _, object := range building.objects {
+		if len(m.elements[object].placements) == 0 && isDrawn(object) && hasBody(object) {
+			warnings.Add(warning.GeometrySkipped, "Left out %s, which could not be meshed.", building.getName(object, "an element"))
+		}
 	}
 	return m.elements, nil
 }
@@ -80,11 +81,7 @@ func (m *mesher) runWorker(ctx context.Context, building *model, workerIndex int
 		if queue = queue[m.readRecords(output, queue):]; len(queue) > 0 {
 			failed, failedType := queue[0], building.types[queue[0]]
 			queue = slices.DeleteFunc(queue, func(object part21.Entity) bool {
-				isSkipped := object == failed || (failedType.Exists() && building.types[object] == failedType)
-				if isSkipped {
-					m.skipped = append(m.skipped, object)
-				}
-				return isSkipped
+				return object == failed || (failedType.Exists() && building.types[object] == failedType)
 			})
 		}
 		m.source.ReportProgress(float64(len(m.elements)) / float64(m.elementCount))

@@ -79,6 +79,16 @@ func indexRelationship(file *part21.File, typeName string) map[part21.Entity]par
 
 func isDrawn(object part21.Entity) bool { return !slices.Contains(undrawnTypes, object.Type()) }
 
+// hasBody reports whether object has a representation of its solid shape, rather than only an axis or a footprint.
+func hasBody(object part21.Entity) bool {
+	for representation := range object.Follow(representationParameter).FollowAll(2) {
+		if strings.EqualFold(representation.At(1).Text(), "Body") {
+			return true
+		}
+	}
+	return false
+}
+
 // getName returns the name of object or of its type, or else defaultName.
 func (m *model) getName(object part21.Entity, defaultName string) string {
 	return cmp.Or(object.At(nameParameter).Text(), m.types[object].At(nameParameter).Text(), defaultName)

@@ -7,6 +7,7 @@ import (
 	"os"
 	"slices"
 
+	"cutaway/server/internal/failure"
 	"cutaway/server/internal/importer"
 	"cutaway/server/internal/importer/assimp"
 	"cutaway/server/internal/scene"
@@ -14,9 +15,7 @@ import (
 
 // Probe recognises the form types of LightWave and Modo.
 func Probe(content importer.Content) bool {
-	header := content.Header
-	return len(header) >= 12 && bytes.HasPrefix(header, []byte("FORM")) &&
-		slices.Contains([]string{"LWOB", "LWO2", "LWO3", "LXOB"}, string(header[8:12]))
+	return slices.Contains([]string{"LWOB", "LWO2", "LWO3", "LXOB"}, readFormType(content.Header))
 }
 
 // Import reads an LWO file, which is in metres and Y up.
@@ -25,5 +24,17 @@ func Import(ctx context.Context, source importer.Source) (*scene.Scene, error) {
 	if err != nil {
 		return nil, err
 	}
-	return assimp.Convert(ctx, source, "lwo", data)
+	result, err := assimp.Convert(ctx, source, data, assimp.Options{Extension: "lwo"})
+	// Assimp reads the form types before LightWave 6 and after LightWave 2015 only in some of its releases.
+	if formType := readFormType(data); err != nil && ctx.Err() == nil && (formType == "LWOB" || formType == "LWO3") {
+		return nil, failure.New(failure.VersionNotSupported, "form type %s: %v", formType, err)
+	}
+	return result, err
+}
+
+func readFormType(header []byte) string {
+	if len(header) < 12 || !bytes.HasPrefix(header, []byte("FORM")) {
+		return ""
+	}
+	return string(header[8:12])
 }

@@ -3,7 +3,6 @@ package part21
 import (
 	"bytes"
 	"iter"
-	"strconv"
 )
 
 // ComplexType is the Type of a complex entity, which lists one record of parameters for each of its types.
@@ -70,31 +69,4 @@ func (e Entity) FindRecord(typeName string) Value {
 		text = text[length:]
 	}
 	return Value{}
-}
-
-// AppendCopy appends the type and parameters of e in exchange file syntax, with every string emptied and every
-// reference replaced by the ID that mapReference returns. A reference to a missing entity becomes "$".
-func (e Entity) AppendCopy(output []byte, mapReference func(Entity) int) []byte {
-	output = append(output, e.Type()...)
-	text := e.Parameters().text
-	for offset := 0; offset < len(text); offset++ {
-		switch text[offset] {
-		case stringDelimiter:
-			offset += bytes.IndexByte(text[offset+1:], stringDelimiter) + 1
-			output = append(output, "''"...)
-		case '#':
-			id := 0
-			for ; offset+1 < len(text) && text[offset+1] >= '0' && text[offset+1] <= '9'; offset++ {
-				id = id*10 + int(text[offset+1]-'0')
-			}
-			if target := e.file.Find(id); target.Exists() {
-				output = strconv.AppendInt(append(output, '#'), int64(mapReference(target)), 10)
-			} else {
-				output = append(output, '$')
-			}
-		default:
-			output = append(output, text[offset])
-		}
-	}
-	return output
 }

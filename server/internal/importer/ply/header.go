@@ -115,7 +115,9 @@ func (h *header) addProperty(words *textscan.Scanner) error {
 func newValueReader(encoding string, body []byte) (valueReader, error) {
 	switch encoding {
 	case "ascii":
-		return textReader{textscan.NewScanner(body)}, nil
+		reader := textReader{textscan.NewScanner(body)}
+		reader.skipComments()
+		return reader, nil
 	case "binary_little_endian":
 		return binaryReader{binread.New(body, binary.LittleEndian)}, nil
 	case "binary_big_endian":

@@ -1,6 +1,8 @@
 package ply
 
 import (
+	"bytes"
+
 	"cutaway/server/internal/binread"
 	"cutaway/server/internal/importer/textscan"
 )
@@ -38,7 +40,17 @@ type textReader struct{ *textscan.Scanner }
 
 func (r textReader) readValue(scalarType) float64 { return r.ReadFloat() }
 
-func (r textReader) endRecord() { r.ReadLine() }
+func (r textReader) endRecord() {
+	r.ReadLine()
+	r.skipComments()
+}
+
+func (r textReader) skipComments() {
+	for next := *r.Scanner; bytes.EqualFold(next.ReadWord(), []byte("comment")); next = *r.Scanner {
+		r.ReadWord()
+		r.ReadLine()
+	}
+}
 
 type binaryReader struct{ *binread.Reader }
 

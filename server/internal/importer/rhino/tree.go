@@ -88,6 +88,8 @@ func (b *treeBuilder) buildObject(ctx context.Context, current *object) *scene.N
 		node.SingleComponent = len(definition.ObjectIDs) == 1 && len(node.Children) == 1 && len(node.Children[0].Children) == 0
 	case current.Brep != nil:
 		b.unmeshed = append(b.unmeshed, unmeshedBrep{current.Brep, node})
+	case current.Kind == "":
+		b.warnings.Add(warning.GeometrySkipped, "Curves, points and annotations are not shown.")
 	default:
 		node.Mesh = &scene.Mesh{}
 		for _, encoded := range current.Meshes {

@@ -84,10 +84,10 @@ func isCausedByInput(err error) bool {
 func assignMeshes(current *shard, roots []*scene.Node) {
 	for _, root := range roots {
 		index, err := strconv.Atoi(root.Name)
-		if err != nil || index < 0 || index >= len(current.groups) {
+		mesh := &scene.Mesh{Primitives: occt.ListPrimitives(root)}
+		if err != nil || index < 0 || index >= len(current.groups) || mesh.TriangleCount() == 0 {
 			continue
 		}
-		mesh := &scene.Mesh{Primitives: occt.ListPrimitives(root)}
 		for _, member := range current.groups[index].bodies {
 			transform := geom.NewUniformScale(float64(scene.Metre))
 			transform.Origin = member.offset.Scale(float64(member.space.unit))

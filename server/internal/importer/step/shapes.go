@@ -40,6 +40,13 @@ func (c *shapeCollector) collect(ctx context.Context, representations []part21.E
 	for _, representation := range representations {
 		c.addRepresentation(ctx, representation, geom.Identity())
 	}
+	// Invisibility is for construction bodies. A part that is hidden as a whole is shown: the viewer can hide it.
+	all := slices.Concat(c.solids, c.surfaces, c.tessellations, c.occurrences)
+	if !slices.ContainsFunc(all, func(node *scene.Node) bool { return !node.Hidden }) {
+		for _, node := range all {
+			node.Hidden = false
+		}
+	}
 	nodes := c.solids
 	if len(c.surfaces) > 0 {
 		nodes = append(nodes, &scene.Node{Children: c.surfaces, SingleComponent: true})
@@ -75,7 +82,8 @@ func (c *shapeCollector) addRepresentation(ctx context.Context, representation p
 func (c *shapeCollector) addItem(ctx context.Context, item, representation part21.Entity, transform geom.Matrix) {
 	placeNode := func(node *scene.Node) *scene.Node {
 		color := cmp.Or(c.styles.colorsByItem[item], c.styles.colorsByItem[representation])
-		return &scene.Node{Transform: &transform, Color: color, Children: []*scene.Node{node}}
+		isHidden := c.styles.isInvisible[item] || c.styles.isInvisible[representation]
+		return &scene.Node{Transform: &transform, Color: color, Hidden: isHidden, Children: []*scene.Node{node}}
 	}
 	switch {
 	case item.Type() == "MAPPED_ITEM":

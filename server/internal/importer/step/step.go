@@ -25,16 +25,7 @@ func Probe(content importer.Content) bool {
 
 // Import reads a STEP file and the files that it references.
 func Import(ctx context.Context, source importer.Source) (*scene.Scene, error) {
-	session := NewSession(source)
-	data, err := textscan.ReadFile(source.Path)
-	if err != nil {
-		return nil, err
-	}
-	roots, err := session.AddText(ctx, source.File, data)
-	if err != nil {
-		return nil, err
-	}
-	return session.Finish(ctx, roots)
+	return NewSession(source).importSource(ctx)
 }
 
 // ListReferences returns the files that hold the geometry of the file's products.
@@ -98,4 +89,16 @@ func (s *Session) Finish(ctx context.Context, roots []*scene.Node) (*scene.Scene
 	}
 	s.result.Roots = roots
 	return s.result, nil
+}
+
+func (s *Session) importSource(ctx context.Context) (*scene.Scene, error) {
+	data, err := textscan.ReadFile(s.source.Path)
+	if err != nil {
+		return nil, err
+	}
+	roots, err := s.AddText(ctx, s.source.File, data)
+	if err != nil {
+		return nil, err
+	}
+	return s.Finish(ctx, roots)
 }

@@ -13,12 +13,14 @@ var predefinedColors = map[string][3]float64{
 	"yellow": {1, 1, 0}, "magenta": {1, 0, 1}, "cyan": {0, 1, 1}, "white": {1, 1, 1},
 }
 
-// styles holds the surface colours of a file.
+// styles holds the surface colours and the visibility of a file.
 type styles struct {
 	// colorsByItem holds the colours of representations, bodies, shells and faces.
 	colorsByItem map[part21.Entity]*scene.Color
 	// colorsByContext holds the colours of single occurrences, under their usage, relationship or representation.
 	colorsByContext map[part21.Entity]*scene.Color
+	// isInvisible holds the representations and bodies that the author hid.
+	isInvisible map[part21.Entity]bool
 }
 
 func indexStyles(file *part21.File) styles {
@@ -31,9 +33,29 @@ func indexStyles(file *part21.File) styles {
 			}
 		}
 	}
+	index.isInvisible = indexInvisibleItems(file)
 	delete(index.colorsByItem, part21.Entity{})
 	delete(index.colorsByContext, part21.Entity{})
 	return index
+}
+
+func indexInvisibleItems(file *part21.File) map[part21.Entity]bool {
+	isInvisible := map[part21.Entity]bool{}
+	for invisibility := range file.All("INVISIBILITY") {
+		for target := range invisibility.FollowAll(0) {
+			switch target.Type() {
+			case "STYLED_ITEM", "OVER_RIDING_STYLED_ITEM":
+				isInvisible[target.Follow(2)] = true
+			case "PRESENTATION_LAYER_ASSIGNMENT":
+				for item := range target.FollowAll(2) {
+					isInvisible[item] = true
+				}
+			default:
+				isInvisible[target] = true
+			}
+		}
+	}
+	return isInvisible
 }
 
 func (s styles) addAssignment(styledItem, assignment part21.Entity) {

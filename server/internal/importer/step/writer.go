@@ -1,21 +1,18 @@
 package step
 
-import "fmt"
+import (
+	"fmt"
+
+	"cutaway/server/internal/importer/part21"
+)
 
 const (
-	writerHeader = `ISO-10303-21;
-HEADER;
-FILE_DESCRIPTION((''),'2;1');
-FILE_NAME('','',(''),(''),'','','');
-FILE_SCHEMA(('AUTOMOTIVE_DESIGN'));
-ENDSEC;
-DATA;
-#1=APPLICATION_CONTEXT('');
+	contextEntities = `#1=APPLICATION_CONTEXT('');
 #2=PRODUCT_CONTEXT('',#1,'mechanical');
 #3=PRODUCT_DEFINITION_CONTEXT('part definition',#1,'design');
 #4=GEOMETRIC_REPRESENTATION_CONTEXT('','',3);
 `
-	// defaultContextID is the last entity of writerHeader.
+	// defaultContextID is the last entity of contextEntities.
 	defaultContextID = 4
 )
 
@@ -26,7 +23,9 @@ type Writer struct {
 }
 
 // NewWriter returns a writer that holds the file header.
-func NewWriter() *Writer { return &Writer{text: []byte(writerHeader), lastID: defaultContextID} }
+func NewWriter() *Writer {
+	return &Writer{text: fmt.Appendf(nil, part21.HeaderFormat+contextEntities, "AUTOMOTIVE_DESIGN"), lastID: defaultContextID}
+}
 
 // AddEntity appends an entity with formatted text.
 func (w *Writer) AddEntity(format string, arguments ...any) int {
@@ -54,4 +53,4 @@ func (w *Writer) AddProduct(name string, representationID int) int {
 }
 
 // Finish returns the complete file.
-func (w *Writer) Finish() []byte { return append(w.text, "ENDSEC;\nEND-ISO-10303-21;\n"...) }
+func (w *Writer) Finish() []byte { return append(w.text, part21.Footer...) }

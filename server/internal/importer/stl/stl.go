@@ -12,7 +12,10 @@ import (
 	"cutaway/server/internal/scene"
 )
 
-var textPattern = regexp.MustCompile(`(?is)^\s*solid.*\bfacet\s+normal\b`)
+var (
+	solidPattern = regexp.MustCompile(`(?i)^(\s|#.*)*solid`)
+	textPattern  = regexp.MustCompile(`(?is)^\s*solid.*\bfacet\s+normal\b`)
+)
 
 // Probe recognises text STL by its keywords, and binary STL by a triangle count that matches the file size.
 func Probe(content importer.Content) bool {
@@ -41,6 +44,6 @@ func isText(data []byte) bool {
 	if hasBinarySize(data, int64(len(data))) {
 		return false
 	}
-	header := bytes.TrimSpace(textscan.RemoveBOM(data[:min(len(data), importer.HeaderSize)]))
-	return bytes.HasPrefix(bytes.ToLower(header), []byte("solid")) && bytes.IndexByte(header[:min(len(header), headerSize)], 0) < 0
+	header := textscan.RemoveBOM(data[:min(len(data), importer.HeaderSize)])
+	return solidPattern.Match(header) && bytes.IndexByte(header[:min(len(header), headerSize)], 0) < 0
 }

@@ -16,6 +16,7 @@ func parseText(data []byte, defaultName string) ([]*scene.Node, error) {
 	var nodes []*scene.Node
 	for scanner.HasWord() {
 		if !isKeyword(scanner.ReadWord(), "solid") {
+			scanner.ReadLine()
 			continue
 		}
 		name := cmp.Or(textscan.DecodeName(scanner.ReadLine()), defaultName)
@@ -36,6 +37,8 @@ func parseFacets(scanner *textscan.Scanner) (scene.Primitive, error) {
 		case isKeyword(word, "vertex"):
 			loop = append(loop, uint32(len(primitive.Positions)))
 			primitive.Positions = append(primitive.Positions, scanner.ReadVec3())
+		case word[0] == '#':
+			scanner.ReadLine()
 		case isKeyword(word, "endloop"), isKeyword(word, "endfacet"):
 			primitive.Indices = polygon.AppendTriangles(primitive.Indices, primitive.Positions, loop)
 			loop = loop[:0]

@@ -3,9 +3,9 @@ package threemf
 import (
 	"cmp"
 	"fmt"
-	"net/url"
 
 	"cutaway/server/internal/geom"
+	"cutaway/server/internal/importer"
 	"cutaway/server/internal/importer/faceset"
 	"cutaway/server/internal/importer/textscan"
 	"cutaway/server/internal/importer/xmltree"
@@ -69,9 +69,7 @@ func (r *packageReader) loadPart(path string) (*modelPart, error) {
 // readEntry returns the entry that a part name denotes, with or without its percent escapes.
 func (r *packageReader) readEntry(path string) ([]byte, error) {
 	if _, found := r.container.Find(path); !found {
-		if unescaped, err := url.PathUnescape(path); err == nil {
-			path = unescaped
-		}
+		path = importer.UnescapeURI(path)
 	}
 	return r.container.ReadFile(path)
 }

@@ -9,6 +9,7 @@ import (
 	"cutaway/server/internal/importer"
 	"cutaway/server/internal/importer/texture"
 	"cutaway/server/internal/scene"
+	"cutaway/server/internal/warning"
 )
 
 var (
@@ -63,6 +64,9 @@ func (b *builder) buildNode(ctx context.Context, node *Node) *scene.Node {
 	built := &scene.Node{Name: cmp.Or(cmp.Or(node.getField("name").Words...), node.Name)}
 	children := slices.Concat(
 		node.getField("children").Nodes, node.getField("choice").Nodes, node.getField("level").Nodes, node.getField("shape").Nodes)
+	if node.isExternal {
+		b.result.Warnings.Add(warning.EntityUnsupported, "%.60s is defined in another file and is not shown.", node.Type)
+	}
 	switch node.Type {
 	case "Shape":
 		built.Mesh, built.Color = b.buildGeometry(node.getChild("geometry")), b.readAppearance(node.getChild("appearance"))

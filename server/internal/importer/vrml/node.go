@@ -7,6 +7,7 @@ import (
 
 	"cutaway/server/internal/failure"
 	"cutaway/server/internal/geom"
+	"cutaway/server/internal/importer"
 	"cutaway/server/internal/scene"
 )
 
@@ -28,6 +29,8 @@ type Node struct {
 	Type   string
 	Name   string
 	Fields map[string]Field
+
+	isExternal bool
 }
 
 // Field is a value of any field type.
@@ -40,7 +43,7 @@ type Field struct {
 	Parameter string
 }
 
-// Prototype is a node type that a file defines.
+// Prototype is a node type that a file defines. An external one has no body.
 type Prototype struct {
 	Defaults map[string]Field
 	Body     []*Node
@@ -71,7 +74,9 @@ func (d *Document) Err() error {
 // FinishNode records a parsed node in scope and returns it, or its expansion if its type is a prototype.
 func (d *Document) FinishNode(node *Node, scope Scope) *Node {
 	name := node.Name
-	if prototype := scope.Prototypes[node.Type]; len(prototype.Body) > 0 {
+	prototype, isPrototype := scope.Prototypes[node.Type]
+	node.isExternal = isPrototype && len(prototype.Body) == 0
+	if len(prototype.Body) > 0 {
 		arguments := maps.Clone(prototype.Defaults)
 		maps.Copy(arguments, node.Fields)
 		node = d.substitute(prototype.Body[0], arguments, map[*Node]*Node{})
@@ -90,7 +95,7 @@ func (d *Document) substitute(original *Node, arguments map[string]Field, copies
 	if existing, found := copies[original]; found {
 		return existing
 	}
-	result := &Node{Type: original.Type, Name: original.Name, Fields: map[string]Field{}}
+	result := &Node{Type: original.Type, Name: original.Name, Fields: map[string]Field{}, isExternal: original.isExternal}
 	copies[original] = result
 	if d.copyCount++; d.copyCount > maxCopyCount {
 		return result
@@ -177,5 +182,9 @@ func (n *Node) isEnabled(name string) bool { return n.getKeyword(name) != "FALSE
 
 // listURLs returns the alternative locations of an inlined file or a texture, in either VRML version.
 func (n *Node) listURLs() []string {
-	return slices.Concat(n.getField("url").Words, n.getField("filename").Words, n.getField("name").Words)
+	urls := slices.Concat(n.getField("url").Words, n.getField("filename").Words, n.getField("name").Words)
+	for index, url := range urls {
+		urls[index] = importer.UnescapeURI(url)
+	}
+	return urls
 }

@@ -73,7 +73,7 @@ func (p *parser) appendStatement(nodes []*Node, scope Scope) []*Node {
 		p.expect("{")
 		scope.Prototypes[name] = Prototype{Defaults: defaults, Body: p.parseStatements(scope.NewBodyScope(), "}")}
 	case "EXTERNPROTO":
-		p.advance()
+		scope.Prototypes[p.readWord()] = Prototype{}
 		p.parseInterface(scope, false)
 		p.parseField(scope)
 	case "UNIT":

@@ -77,7 +77,7 @@ func readStatement(document *vrml.Document, element *xmltree.Element, scope vrml
 	}
 	node := &vrml.Node{Type: element.Name(), Name: element.Attribute("DEF")}
 	switch element.Name() {
-	case "ProtoDeclare":
+	case "ProtoDeclare", "ExternProtoDeclare":
 		scope.Prototypes[element.Attribute("name")] = vrml.Prototype{
 			Defaults: readNamedValues(document, element.Find("ProtoInterface"), scope),
 			Body:     readChildren(document, element.Find("ProtoBody"), scope.NewBodyScope()),

@@ -1,0 +1,19 @@
+package step
+
+import (
+	"context"
+	"time"
+
+	"cutaway/server/internal/importer"
+	"cutaway/server/internal/scene"
+)
+
+// NewImporter returns Import with the given sharding limits and Draw program.
+func NewImporter(workerCount int, shardTimeout time.Duration, drawPath string) importer.SceneFunc {
+	return func(ctx context.Context, source importer.Source) (*scene.Scene, error) {
+		source.Tools.OCCTDraw = drawPath
+		session := NewSession(source)
+		session.workerCount, session.minShardBytes, session.shardTimeout = workerCount, 1, shardTimeout
+		return session.importSource(ctx)
+	}
+}
