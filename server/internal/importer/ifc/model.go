@@ -3,6 +3,7 @@ package ifc
 import (
 	"cmp"
 	"slices"
+	"strings"
 
 	"cutaway/server/internal/geom"
 	"cutaway/server/internal/importer/part21"
