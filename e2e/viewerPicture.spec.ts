@@ -81,6 +81,17 @@ test('cladding 10 mm in front of a wall hides it from every angle, far from the 
   }
 });
 
+test('of two coplanar faces, the smaller part shows whole', async ({ page }) => {
+  await openModel(page, [
+    createBox('Wall', 'green', [4000, 200, 3000]),
+    createBox('Lintel', 'blue', [2000, 200, 1000]),
+  ]);
+  const picture = await capturePicture(page);
+  const { x, y } = measureRegion(picture, 'blue');
+  const hues = Array.from({ length: 80 }, (_hue, index) => getHueAt(picture, x - 40 + index, y - 10 + index / 4));
+  expect(new Set(hues)).toEqual(new Set(['blue']));
+});
+
 test('correcting the up axis stands the model upright', async ({ page }) => {
   await openModel(page, [createBox('Tower', 'green', [10, 30, 10])]);
   await getButton(page, 'Info').tap();

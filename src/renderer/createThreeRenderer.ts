@@ -8,5 +8,9 @@ export function createThreeRenderer({ gl }: GlSurfaceHandle): WebGLRenderer {
   renderer.autoClear = false;
   renderer.sortObjects = false;
   renderer.setClearColor(0x000000, 0);
+  // By default three only logs this, which would leave a blank canvas.
+  renderer.debug.onShaderError = () => {
+    throw new Error('a shader program failed to compile or link');
+  };
   return renderer;
 }

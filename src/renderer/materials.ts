@@ -24,8 +24,8 @@ import { DEPTH_EFFECTS_FRAGMENT_SHADER, PRESENT_FRAGMENT_SHADER, SCREEN_VERTEX_S
 import type { Uniforms } from './uniforms';
 
 const BLENDED = { blending: CustomBlending, blendSrc: OneFactor, blendDst: OneMinusSrcAlphaFactor, depthWrite: false };
-/** Surfaces are pushed back by a pixel, so that the edges on them pass the depth test. */
-const BEHIND_EDGES = { polygonOffset: true, polygonOffsetFactor: 1, polygonOffsetUnits: 2 };
+/** Surfaces are pushed back by most of a pixel, so that the edges on them pass the depth test. */
+const BEHIND_EDGES = { polygonOffset: true, polygonOffsetFactor: 0.7, polygonOffsetUnits: 2 };
 
 export type ModelMaterials = ReturnType<typeof createModelMaterials>;
 export type QuadMaterials = ReturnType<typeof createQuadMaterials>;

@@ -40,6 +40,7 @@ export function useCanvasGesture(onLongPress: (point: Point) => void): ComposedG
 /** One finger orbits. Once a second has landed, the gesture pans and zooms until all fingers have lifted. */
 function createCameraGesture(viewport: Viewport): ComposedGesture {
   let activeKind: DragKind | null = null;
+  let touchDownPoint: Point = { x: 0, y: 0 };
   let totalMagnification = 1;
 
   function beginDrag(kind: DragKind, point: Point): DragKind {
@@ -63,9 +64,15 @@ function createCameraGesture(viewport: Viewport): ComposedGesture {
     .runOnJS(true)
     .minDistance(DRAG_THRESHOLD_POINTS)
     .averageTouches(true)
-    .onBegin(() => viewport.rig.stopInertia())
+    .onBegin(({ x, y }) => {
+      touchDownPoint = { x, y };
+      viewport.rig.stopInertia();
+    })
     .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
-      const kind = beginDrag(numberOfPointers > 1 ? 'pan' : 'orbit', { x: x - changeX, y: y - changeY });
+      const kind =
+        numberOfPointers > 1
+          ? beginDrag('pan', { x: x - changeX, y: y - changeY })
+          : beginDrag('orbit', touchDownPoint);
       viewport.rig.applyDrag(kind, { x: changeX, y: changeY });
     })
     .onFinalize(({ velocityX, velocityY }, success) => endDrag(success ? { x: velocityX, y: velocityY } : NO_VELOCITY));

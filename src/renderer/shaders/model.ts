@@ -35,6 +35,13 @@ vec3 rotate(vec3 vector) {
   return vector + 2.0 * cross(rotation.xyz, cross(rotation.xyz, vector) + rotation.w * vector);
 }
 
+// Touching parts have different hatch indices. Moving each a fraction of a pixel towards the eye by its index
+// decides between their coplanar faces, which would otherwise flicker.
+vec3 applyDepthBias(vec3 unbiased, float hatchIndex) {
+  vec3 toEye = hasPerspective() ? -unbiased : vec3(0.0, 0.0, 1.0);
+  return unbiased + toEye * 0.04 * hatchIndex * getUnitsPerPixel(1.0);
+}
+
 void main() {
   int componentIndex = int(vertexComponent + instanceComponent);
   int column = componentIndex % ${COMPONENTS_PER_ROW};
@@ -63,7 +70,8 @@ void main() {
   float radiusInPoints = length(halfExtents) / (getUnitsPerPixel(abs(viewPosition.z)) * pixelsPerPoint);
   edgeOpacity = smoothstep(1.5, 14.0, radiusInPoints);
   componentAndHatch = ivec2(componentIndex, centerAndHatch.w);
-  gl_Position = isDrawn ? viewToClip * vec4(viewPosition, 1.0) : vec4(2.0, 2.0, 2.0, 1.0);
+  vec4 clipPosition = viewToClip * vec4(applyDepthBias(viewPosition, centerAndHatch.w), 1.0);
+  gl_Position = isDrawn ? clipPosition : vec4(2.0, 2.0, 2.0, 1.0);
 }
 `;
 
@@ -102,9 +110,10 @@ void main() {
   float diffuse = ambient + 0.6 * max(dot(normal, KEY_LIGHT), 0.0) + 0.14 * max(dot(normal, FILL_LIGHT), 0.0);
   float specular = 0.16 * pow(max(dot(normal, normalize(KEY_LIGHT + toEye)), 0.0), 44.0);
   float fresnel = pow(1.0 - facing, 3.0);
-  // Black parts keep their shading, and white ones their highlights.
-  vec3 albedo = mix(vec3(0.03), vec3(0.95), color.rgb);
-  vec3 shaded = encodeSrgb(albedo * diffuse + specular + 0.05 * fresnel);
+  // Dark parts are lifted, so that they keep their shading and stand out from the dark canvas.
+  float darkness = 1.0 - max(color.r, max(color.g, color.b));
+  vec3 albedo = 0.95 * color.rgb + 0.01 + vec3(0.085, 0.09, 0.1) * darkness * darkness * darkness;
+  vec3 shaded = encodeSrgb(albedo * diffuse + specular + 0.07 * fresnel);
 #ifdef GHOST
   float opacity = color.a * (0.07 + 0.3 * fresnel);
 #else

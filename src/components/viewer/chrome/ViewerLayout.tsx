@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   aboveRail: { marginLeft: -(RAIL_WIDTH + spacing.md) },
-  controls: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  controls: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/common/Touchable';
 import type { Point } from '@/domain/viewer/camera';
 import { useBackButton } from '@/hooks/viewer/useBackButton';
 import { useChromePadding } from '@/hooks/viewer/useChromePadding';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { applyAlpha, createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import { createFloatingStyle } from '@/theme/viewerTokens';
 
 const MENU_WIDTH = 232;
@@ -40,9 +40,10 @@ export function ViewerMenu({ anchor, title, sections, onClose }: ViewerMenuProps
   useBackButton(true, onClose);
 
   const { x, y } = anchor ?? { x: frame.width, y: paddingTop + MIN_TOUCH_SIZE };
+  const fitsBelow = y + spacing.sm + height <= frame.height - paddingBottom;
   const position = {
     left: Math.max(paddingLeft, Math.min(x - MENU_WIDTH / 2, frame.width - paddingRight - MENU_WIDTH)),
-    top: Math.max(paddingTop, Math.min(y + spacing.sm, frame.height - paddingBottom - height)),
+    top: Math.max(paddingTop, fitsBelow ? y + spacing.sm : y - spacing.sm - height),
     maxHeight: frame.height - paddingTop - paddingBottom,
   };
 
@@ -53,7 +54,14 @@ export function ViewerMenu({ anchor, title, sections, onClose }: ViewerMenuProps
 
   return (
     <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
-      <Pressable role="button" aria-label="Close menu" onPress={onClose} style={StyleSheet.absoluteFill} />
+      {/* Closing on touch-down ignores the release of the long press that opened the menu. */}
+      <Pressable
+        role="button"
+        aria-label="Close menu"
+        onPressIn={onClose}
+        onAccessibilityTap={onClose}
+        style={styles.backdrop}
+      />
       <View role="menu" onLayout={event => setHeight(event.nativeEvent.layout.height)} style={[styles.menu, position]}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {title !== undefined && (
@@ -90,6 +98,7 @@ export function ViewerMenu({ anchor, title, sections, onClose }: ViewerMenuProps
 }
 
 const useStyles = createThemedStyles(colors => ({
+  backdrop: { flex: 1, backgroundColor: applyAlpha(colors.background, 0.1) },
   menu: { ...createFloatingStyle(colors, radii.lg), position: 'absolute', width: MENU_WIDTH },
   content: { paddingVertical: spacing.xs },
   title: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },

@@ -56,7 +56,7 @@ export function WalkCard({ onChooseStorey }: { onChooseStorey: () => void }) {
             {hasStoreys ? 'Storey' : 'Floor'}
           </Text>
           <Text variant="footnote" font="semibold" numberOfLines={1} style={styles.storeyName}>
-            {findStorey(scene)?.name ?? (floorElevation === null ? 'Lowest point' : 'Chosen surface')}
+            {floorElevation === null ? 'Lowest point' : (findStorey(scene)?.name ?? 'Chosen surface')}
           </Text>
           <Text variant="footnote" font="mono" color="textMuted">
             {formatDecimal(sourceElevation, countDecimals(TYPICAL_ELEVATION_METRES * space.unitsPerMetre))} {space.unit}
