@@ -20,13 +20,13 @@ interface AppProps {
 }
 
 function AppContent({ apiUrl, children }: Omit<AppProps, 'platform'>) {
-  const startup = useStartup();
+  const startup = useStartup(apiUrl);
   if (!startup) {
     return null;
   }
   return (
     <ToastProvider>
-      <SessionProvider apiUrl={apiUrl} initialCredentials={startup.credentials}>
+      <SessionProvider apiUrl={apiUrl} initialSession={startup.session}>
         <RootNavigator />
         <ImportFailureDialog />
         {children}

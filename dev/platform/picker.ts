@@ -1,4 +1,6 @@
 import type { PickerService } from '@/platform/types';
+import { writeBlob } from './blobStorage';
+import { indexedDbStore } from './indexedDbStore';
 
 /** The picked files by URI. A `File` refers to the disk, so the browser streams it when it is uploaded. */
 export const pickedFiles = new Map<string, File>();
@@ -20,6 +22,8 @@ export const picker: PickerService = {
       document.body.append(input);
       input.click();
     }),
+
+  copyFile: ({ uri }, destination) => writeBlob(indexedDbStore, destination, pickedFiles.get(uri)!),
 
   async releaseFile({ uri }) {
     pickedFiles.delete(uri);

@@ -24,6 +24,9 @@ const NATIVE_CONSTANTS = {
   scriptURL: 'file:///main.jsbundle',
 };
 
+/** expo-constants parses the manifest of these modules if they have one. */
+const EXPO_MODULES = { ExpoUpdates: {}, ExponentConstants: {} };
+
 /** Returns a value that accepts any property access, call or construction, and does nothing. */
 function createInertObject(properties: Record<PropertyKey, unknown> = {}): object {
   const values: Record<PropertyKey, unknown> = { [Symbol.toPrimitive]: () => '', ...properties };
@@ -53,9 +56,13 @@ export function checkBundleBoots(platform: NativePlatform, bundlePath: string): 
     RN$Bridgeless: true,
     RN$registerCallableModule: callableModules.set.bind(callableModules),
     RN$handleException: (error: unknown) => errors.push(error) > 0,
-    nativeModuleProxy: new Proxy({}, { get: () => nativeModule }),
+    nativeModuleProxy: new Proxy({}, { get: (_target, name) => (name === 'EXDevLauncher' ? undefined : nativeModule) }),
+    RN$LegacyInterop_UIManager_getConstants: () => ({}),
+    RN$LegacyInterop_UIManager_getConstantsForViewManager: () => ({}),
+    RN$LegacyInterop_UIManager_getDefaultEventTypes: () => ({}),
+    __nativeComponentRegistry__hasComponent: () => true,
     nativeFabricUIManager: createInertObject(),
-    expo: createInertObject(),
+    expo: createInertObject({ modules: createInertObject(EXPO_MODULES) }),
     __workletsModuleProxy: createInertObject(),
     __reanimatedModuleProxy: createInertObject(),
     TextEncoder,
@@ -75,6 +82,6 @@ export function checkBundleBoots(platform: NativePlatform, bundlePath: string): 
   vm.runInContext(HERMES_PRELUDE, context);
   vm.runInContext(readFileSync(bundlePath, 'utf8'), context, { filename: `${platform}.js` });
 
-  assert.deepEqual(errors, []);
+  assert.ifError(errors[0]);
   assert.ok(callableModules.get('AppRegistry')?.().getAppKeys().includes('main'), 'component main is not registered');
 }

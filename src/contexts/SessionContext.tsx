@@ -1,9 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { createApiClient, type ApiClient } from '@/api/client';
 import type { Session } from '@/api/types';
-import { writeCredentials, type StoredCredentials } from '@/services/credentials';
+import { writeCredentials } from '@/services/credentials';
 import { createQueryClient } from '@/services/queryClient';
 import { openSession, type ActiveSession, type SessionEndReason } from '@/services/session';
 import { usePlatform } from './PlatformContext';
@@ -21,26 +20,23 @@ const SessionContext = createContext<AuthState | null>(null);
 
 interface SessionProviderProps {
   apiUrl: string;
-  initialCredentials: StoredCredentials | null;
+  initialSession: ActiveSession | null;
   children: ReactNode;
 }
 
 /** Each session has its own query cache, and remounts `children`, so that no state passes from one user to the next. */
-export function SessionProvider({ apiUrl, initialCredentials, children }: SessionProviderProps) {
+export function SessionProvider({ apiUrl, initialSession, children }: SessionProviderProps) {
   const platform = usePlatform();
-  const [credentials, setCredentials] = useState(initialCredentials);
+  const [session, setSession] = useState(initialSession);
   const [endReason, setEndReason] = useState<SessionEndReason | null>(null);
-  const [anonymousQueryClient] = useState(createQueryClient);
+  const queryClient = useMemo(() => session?.queryClient ?? createQueryClient(), [session]);
 
-  const session = useMemo(
-    () =>
-      credentials &&
-      openSession(platform, apiUrl, credentials, reason => {
-        setCredentials(null);
-        setEndReason(reason);
-      }),
-    [platform, apiUrl, credentials],
-  );
+  useEffect(() => {
+    void session?.closed.then(reason => {
+      setSession(null);
+      setEndReason(reason);
+    });
+  }, [session]);
 
   const authState = useMemo<AuthState>(
     () => ({
@@ -48,9 +44,9 @@ export function SessionProvider({ apiUrl, initialCredentials, children }: Sessio
       endReason,
       anonymousClient: createApiClient(apiUrl),
       async signIn({ accessToken, user }) {
-        const newCredentials = { accessToken, userId: user.id, email: user.email };
-        await writeCredentials(platform.keychain, newCredentials);
-        setCredentials(newCredentials);
+        const credentials = { accessToken, userId: user.id, email: user.email };
+        await writeCredentials(platform.keychain, credentials);
+        setSession(await openSession(platform, apiUrl, credentials));
       },
     }),
     [session, endReason, apiUrl, platform],
@@ -58,17 +54,9 @@ export function SessionProvider({ apiUrl, initialCredentials, children }: Sessio
 
   return (
     <SessionContext value={authState}>
-      {session ? (
-        <PersistQueryClientProvider
-          client={session.queryClient}
-          persistOptions={session.persistOptions}
-          onSuccess={() => session.queryClient.invalidateQueries({ refetchType: 'none' })}
-        >
-          {children}
-        </PersistQueryClientProvider>
-      ) : (
-        <QueryClientProvider client={anonymousQueryClient}>{children}</QueryClientProvider>
-      )}
+      <QueryClientProvider key={session?.userId} client={queryClient}>
+        {children}
+      </QueryClientProvider>
     </SessionContext>
   );
 }

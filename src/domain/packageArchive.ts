@@ -1,5 +1,6 @@
 import { InvalidPackageError, MANIFEST_ENTRY } from './manifest';
 
+export const PACKAGE_EXTENSION = 'cadpkg';
 export const PACKAGE_MIME_TYPE = 'application/vnd.cutaway.cadpkg';
 
 const MAX_ENTRY_COUNT = 10_000;
@@ -46,5 +47,5 @@ export function calculateRequiredBytes(processedSizeBytes: number, unpackedSizeB
 export function createPackageFileName(modelName: string): string {
   const sanitizedName = modelName.replace(/[\p{Cc}\s/\\:*?"<>|#%]+/gu, ' ').replace(/^[\s.]+/, '');
   const baseName = [...sanitizedName].slice(0, MAX_FILE_NAME_LENGTH).join('').trim();
-  return `${baseName || 'Model'}.cadpkg`;
+  return `${baseName || 'Model'}.${PACKAGE_EXTENSION}`;
 }

@@ -17,7 +17,8 @@ export function usePackageImport(onImported: (modelId: string) => void): void {
 
   useEffect(() => {
     if (hasPendingFiles) {
+      showToast('Opening the shared model…');
       void importIncomingFiles(session, imported => handleImported(imported));
     }
-  }, [session, hasPendingFiles]);
+  }, [session, hasPendingFiles, showToast]);
 }

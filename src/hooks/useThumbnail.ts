@@ -20,7 +20,7 @@ export function useThumbnail(model: LibraryModel): { uri: string } | null {
         : getOfflineThumbnail(files, model),
     enabled: model.status === 'ready',
     networkMode: 'offlineFirst',
-    staleTime: Infinity,
+    staleTime: ({ state }) => (state.data ? Infinity : 0),
     refetchOnWindowFocus: true,
     refetchOnReconnect: true,
   });

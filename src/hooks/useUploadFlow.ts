@@ -4,8 +4,10 @@ import { useState } from 'react';
 import { hasErrorCode } from '@/api/client';
 import { useSession } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
-import { validateUpload, type UploadRejection } from '@/domain/upload';
+import { PACKAGE_EXTENSION } from '@/domain/packageArchive';
+import { getFileExtension, validateUpload, type UploadRejection } from '@/domain/upload';
 import type { PickedFile } from '@/platform/types';
+import { receiveFile } from '@/services/packageImport';
 import { startUpload } from '@/services/upload';
 import { useAccount } from './useAccount';
 import { useErrorToast } from './useErrorToast';
@@ -26,7 +28,7 @@ export type UploadFlow = ReturnType<typeof useUploadFlow>;
 /** The state of the upload sheet, from the Upload button to the reservation of credits. */
 export function useUploadFlow(onStarted: () => void) {
   const session = useSession();
-  const { picker } = session.platform;
+  const { files, picker } = session.platform;
   const account = useAccount();
   const formats = useFormats();
   const isOnline = useIsOnline();
@@ -50,13 +52,19 @@ export function useUploadFlow(onStarted: () => void) {
 
   const picking = useMutation({
     async mutationFn() {
+      // A cached balance of 0 may predate a refund or a purchase.
+      const refetchedAccount = account.refetch();
+      if (account.data?.credits === 0 && (await refetchedAccount).data?.credits === 0) {
+        return openSheet(null);
+      }
       const rules = formats.data ?? (await formats.refetch({ throwOnError: true })).data;
       const file = rules && (await picker.pickFile());
-      if (file) {
-        releaseSelection();
-        confirmation.reset();
-        setSelection({ file, rejection: validateUpload(file, rules), idempotencyKey: nanoid() });
-        setIsSheetOpen(true);
+      if (file && getFileExtension(file.name) === PACKAGE_EXTENSION) {
+        closeSheet();
+        await receiveFile(files, { saveTo: destination => picker.copyFile(file, destination) });
+        await picker.releaseFile(file);
+      } else if (file) {
+        openSheet({ file, rejection: validateUpload(file, rules), idempotencyKey: nanoid() });
       }
     },
     onError: useErrorToast(),
@@ -68,6 +76,20 @@ export function useUploadFlow(onStarted: () => void) {
     }
   }
 
+  function openSheet(newSelection: UploadSelection | null): void {
+    releaseSelection();
+    confirmation.reset();
+    setSelection(newSelection);
+    setIsSheetOpen(true);
+  }
+
+  function closeSheet(): void {
+    if (!confirmation.isPending) {
+      releaseSelection();
+      setIsSheetOpen(false);
+    }
+  }
+
   return {
     isSheetOpen,
     /** Null when the sheet only explains that the balance is 0. */
@@ -76,19 +98,13 @@ export function useUploadFlow(onStarted: () => void) {
     isPicking: picking.isPending,
     isConfirming: confirmation.isPending,
     confirmationError: confirmation.error,
+    closeSheet,
 
     chooseFile(): void {
-      if (!isOnline) {
-        showToast('Connect to upload.');
-        return;
-      }
-      void account.refetch();
-      if (account.data?.credits === 0) {
-        releaseSelection();
-        setSelection(null);
-        setIsSheetOpen(true);
-      } else {
+      if (isOnline) {
         picking.mutate();
+      } else {
+        showToast('Connect to upload.');
       }
     },
 
@@ -96,13 +112,6 @@ export function useUploadFlow(onStarted: () => void) {
       if (selection) {
         setSelection({ ...selection, balanceBefore: balance });
         confirmation.mutate(selection);
-      }
-    },
-
-    closeSheet(): void {
-      if (!confirmation.isPending) {
-        releaseSelection();
-        setIsSheetOpen(false);
       }
     },
   };

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { usePackageImport } from '@/hooks/usePackageImport';
 import { AccountScreen } from '@/screens/AccountScreen';
@@ -12,10 +12,12 @@ import type { MainTabParamList, ScreenProps } from './types';
 const Tab = createBottomTabNavigator<MainTabParamList>();
 
 const TAB_BAR_HEIGHT = 54;
+const TABS_MAX_WIDTH = 440;
 const ICON_PROPS = { size: 24, strokeWidth: 1.75 };
 
 export function MainNavigator({ navigation }: ScreenProps<'Main'>) {
   const { colors } = useTheme();
+  const { width } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
 
   useBackgroundSync();
@@ -30,7 +32,10 @@ export function MainNavigator({ navigation }: ScreenProps<'Main'>) {
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelStyle: { fontFamily: fonts.medium, fontWeight: 'normal', fontSize: 12 },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingHorizontal: Math.max(0, (width - TABS_MAX_WIDTH) / 2),
+        },
       }}
     >
       <Tab.Screen

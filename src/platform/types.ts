@@ -61,6 +61,7 @@ export interface PickedFile {
 export interface PickerService {
   /** Resolves with null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  copyFile(file: PickedFile, destination: StoragePath): Promise<void>;
   /** Frees the temporary copy that the system made of `file`, if any. */
   releaseFile(file: PickedFile): Promise<void>;
 }

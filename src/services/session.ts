@@ -3,26 +3,31 @@ import type { PlatformServices } from '@/platform/types';
 import { abortAllTransfers } from '@/store/transferStore';
 import type { ServiceContext } from './context';
 import type { StoredCredentials } from './credentials';
-import { createPersistOptions, createQueryClient, type PersistOptions } from './queryClient';
+import { createQueryClient, persistQueries } from './queryClient';
 import { getQueryCachePath, getUserDirectory } from './storage';
 
 export type SessionEndReason = 'signedOut' | 'expired';
 
 export interface ActiveSession extends ServiceContext {
   email: string;
-  persistOptions: PersistOptions;
   /** Stops all transfers, and removes the token and the cached server data. Offline copies and queued actions stay. */
   close(reason: SessionEndReason): Promise<void>;
+  /** Resolves when `close` has finished. */
+  closed: Promise<SessionEndReason>;
 }
 
-export function openSession(
+/** Uses no network. */
+export async function openSession(
   platform: PlatformServices,
   apiUrl: string,
   { accessToken, userId, email }: StoredCredentials,
-  onClose: (reason: SessionEndReason) => void,
-): ActiveSession {
+): Promise<ActiveSession> {
   const controller = new AbortController();
   const queryClient = createQueryClient();
+  await persistQueries(queryClient, platform.files, getQueryCachePath(userId), controller.signal);
+
+  let resolveClosed: (reason: SessionEndReason) => void;
+  const closed = new Promise<SessionEndReason>(resolve => (resolveClosed = resolve));
 
   async function close(reason: SessionEndReason): Promise<void> {
     if (controller.signal.aborted) {
@@ -36,17 +41,10 @@ export function openSession(
       await platform.files.removePath(getQueryCachePath(userId));
       await platform.files.removePath(getUserDirectory('cache', userId));
     } finally {
-      onClose(reason);
+      resolveClosed(reason);
     }
   }
 
-  return {
-    userId,
-    email,
-    platform,
-    queryClient,
-    client: createApiClient(apiUrl, { accessToken, onUnauthorized: () => void close('expired') }),
-    persistOptions: createPersistOptions(platform.files, userId, controller.signal),
-    close,
-  };
+  const client = createApiClient(apiUrl, { accessToken, onUnauthorized: () => void close('expired') });
+  return { userId, email, platform, queryClient, client, close, closed };
 }

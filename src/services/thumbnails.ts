@@ -2,12 +2,14 @@ import { downloadModelFile } from '@/api/models';
 import { THUMBNAIL_ENTRY } from '@/domain/manifest';
 import type { FileService, StoragePath } from '@/platform/types';
 import type { ServiceContext } from './context';
+import { withModelLock } from './offlineCopies';
 import { getPackageDirectory, getThumbnailPath, withTemporaryDirectory, type ModelKey } from './storage';
 
 /** Returns the URI of the thumbnail in the offline copy of `model`, or null if its package has none. */
-export async function getOfflineThumbnail(files: FileService, model: ModelKey): Promise<string | null> {
+export function getOfflineThumbnail(files: FileService, model: ModelKey): Promise<string | null> {
   const path: StoragePath = `${getPackageDirectory('documents', model)}/${THUMBNAIL_ENTRY}`;
-  return (await files.exists(path)) ? files.getUri(path) : null;
+  // The index lists a model before its directory is in place, and the lock is held until it is.
+  return withModelLock(model.id, async () => ((await files.exists(path)) ? files.getUri(path) : null));
 }
 
 /** Returns the URI of the cached thumbnail of `model`, which is downloaded from `serverPath` on first use. */

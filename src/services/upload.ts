@@ -1,33 +1,61 @@
+import { notifyManager } from '@tanstack/react-query';
+import { hasErrorCode } from '@/api/client';
 import { createModel, getUploadPath, startJob, uploadSource } from '@/api/models';
 import { queryKeys } from '@/api/queryKeys';
+import type { Model } from '@/api/types';
 import type { PickedFile } from '@/platform/types';
-import { setUpload, useTransferStore } from '@/store/transferStore';
+import { setUpload, useTransferStore, type Upload } from '@/store/transferStore';
 import { calculatePercent } from '@/utils/percent';
 import type { ServiceContext } from './context';
 import { cacheModel, refreshBalance } from './modelCache';
 
-/** Sends the file and starts the job. A failure marks the upload as interrupted and keeps its reservation. */
-async function sendFile(context: ServiceContext, modelId: string, file: PickedFile, uploadUrl: string): Promise<void> {
-  const { client, queryClient, platform } = context;
-  const controller = new AbortController();
-  const { signal } = controller;
-  const upload = { file, uploadUrl, controller, percent: 0, isInterrupted: false };
-  const releaseWakeLock = platform.acquireWakeLock();
+/** Resolves with the queued model. */
+type UploadStrategy = (context: ServiceContext, modelId: string, upload: Upload) => Promise<Model>;
+
+const sendFile: UploadStrategy = async ({ client, platform }, modelId, upload) => {
+  const { signal } = upload.controller;
 
   function onProgress(sentBytes: number): void {
     if (!signal.aborted) {
-      setUpload(modelId, { ...upload, percent: calculatePercent(sentBytes, file.sizeBytes) });
+      setUpload(modelId, { ...upload, percent: calculatePercent(sentBytes, upload.file.sizeBytes) });
     }
   }
 
+  await uploadSource(client, platform.transfers, upload.uploadUrl, upload.file, { signal, onProgress });
+  return startJob(client, modelId, signal);
+};
+
+/** An interruption can come after the server has stored the whole file. */
+const sendFileIfMissing: UploadStrategy = async (context, modelId, upload) => {
+  try {
+    return await startJob(context.client, modelId, upload.controller.signal);
+  } catch (error) {
+    if (!hasErrorCode(error, 'UPLOAD_INCOMPLETE')) {
+      throw error;
+    }
+    return sendFile(context, modelId, upload);
+  }
+};
+
+/** Tracks an upload in the transfer store. A failure marks it as interrupted and keeps its reservation. */
+async function runUpload(
+  context: ServiceContext,
+  modelId: string,
+  { file, uploadUrl }: Pick<Upload, 'file' | 'uploadUrl'>,
+  strategy: UploadStrategy,
+): Promise<void> {
+  const { queryClient, platform } = context;
+  const controller = new AbortController();
+  const upload = { file, uploadUrl, controller, percent: 0, isInterrupted: false };
+  const releaseWakeLock = platform.acquireWakeLock();
   try {
     setUpload(modelId, upload);
-    await uploadSource(client, platform.transfers, uploadUrl, file, { signal, onProgress });
-    cacheModel(queryClient, await startJob(client, modelId, signal));
-    discardUpload(context, modelId);
+    cacheModel(queryClient, await strategy(context, modelId, upload));
+    // After the screens have the new status: a model that is uploading without a transfer is shown as unfinished.
+    notifyManager.schedule(() => discardUpload(context, modelId));
     platform.triggerHaptic('success');
   } catch {
-    if (!signal.aborted) {
+    if (!controller.signal.aborted) {
       controller.abort();
       setUpload(modelId, { ...upload, isInterrupted: true });
       // The job may have started although its response was lost, or the model may have been deleted elsewhere.
@@ -48,7 +76,7 @@ export async function startUpload(context: ServiceContext, file: PickedFile, ide
     const request = { fileName: file.name, sourceSizeBytes: file.sizeBytes };
     const { model, uploadUrl } = await createModel(client, request, idempotencyKey);
     cacheModel(queryClient, model);
-    void sendFile(context, model.id, file, uploadUrl);
+    void runUpload(context, model.id, { file, uploadUrl }, sendFile);
   } catch (error) {
     // The cached balance may be stale, or the reservation may exist although its response was lost.
     refreshBalance(queryClient);
@@ -57,11 +85,11 @@ export async function startUpload(context: ServiceContext, file: PickedFile, ide
   }
 }
 
-/** Sends an interrupted upload again under its existing reservation. */
+/** Continues an interrupted upload under its existing reservation. */
 export function resumeUpload(context: ServiceContext, modelId: string): void {
   const upload = useTransferStore.getState().uploads[modelId];
   if (upload?.isInterrupted) {
-    void sendFile(context, modelId, upload.file, upload.uploadUrl);
+    void runUpload(context, modelId, upload, sendFileIfMissing);
   }
 }
 
@@ -73,7 +101,7 @@ export function resumeAllUploads(context: ServiceContext): void {
 
 /** Continues an upload that an earlier run of the app started, with the file picked again. */
 export function restartUpload(context: ServiceContext, modelId: string, file: PickedFile): void {
-  void sendFile(context, modelId, file, getUploadPath(modelId));
+  void runUpload(context, modelId, { file, uploadUrl: getUploadPath(modelId) }, sendFileIfMissing);
 }
 
 /** Stops the transfer, if one is running, and releases its file. */

@@ -1,6 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { advanceTime, enterText, getButton, pressButtons, queryButton, TestApp } from '../support/TestApp';
+import {
+  advanceTime,
+  countThumbnails,
+  enterText,
+  getButton,
+  pressButtons,
+  queryButton,
+  TestApp,
+} from '../support/TestApp';
 
 function listModelNames() {
   return screen.getAllByRole('button', { name: / MB · / }).map(row => row.props.accessibilityLabel.split(',')[0]);
@@ -91,6 +99,28 @@ test('a library of 2,000 models mounts only the rows near the screen, and all ar
   await enterText('Search models', 'part 1000');
 
   expect(listModelNames()).toEqual(['Part 1000']);
+});
+
+test('a thumbnail is downloaded once and kept across restarts', async () => {
+  const app = await launchWithModels({ thumbnailPath: '/models/model-1/thumbnail' });
+  await app.restart();
+
+  expect(app.server.listRequests('GET /models/model-1/thumbnail')).toHaveLength(1);
+  expect(countThumbnails()).toBe(1);
+});
+
+test('a damaged query cache is replaced from the server', async () => {
+  const app = new TestApp();
+  app.server.addModel();
+  await app.platform.files.writeFile('documents/users/user-1/queries.json', '{"clientState":');
+  const consoleSpies = [
+    jest.spyOn(console, 'error').mockImplementation(),
+    jest.spyOn(console, 'warn').mockImplementation(),
+  ];
+  await app.launch();
+  consoleSpies.forEach(spy => spy.mockRestore());
+
+  expect(listModelNames()).toEqual(['Gearbox']);
 });
 
 describe('polling', () => {

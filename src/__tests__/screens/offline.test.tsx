@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { MEGABYTE } from '../support/FakeServer';
-import { advanceTime, enterText, getButton, pressButtons, queryButton, TestApp } from '../support/TestApp';
+import {
+  advanceTime,
+  countThumbnails,
+  enterText,
+  getButton,
+  pressButtons,
+  queryButton,
+  TestApp,
+} from '../support/TestApp';
 
 const PACKAGE_ROUTE = 'GET /models/model-1/package';
 
@@ -29,6 +37,17 @@ describe('a download', () => {
 
     expect(getButton(/^Gearbox, Ready.*On this device/)).toBeOnTheScreen();
     expect(getButton(/^Housing, Needs connection/)).toBeOnTheScreen();
+  });
+
+  test('shows the thumbnail of its package, however slow the final rename is', async () => {
+    const { movePath } = app.platform.files;
+    jest.spyOn(app.platform.files, 'movePath').mockImplementation(async (source, destination) => {
+      await new Promise(resolve => setTimeout(resolve, 250));
+      await movePath(source, destination);
+    });
+    await pressButtons(/^Gearbox/, 'Download for offline', 'Back');
+
+    expect(countThumbnails()).toBe(1);
   });
 
   test('does not start without room for the archive and its content', async () => {

@@ -62,6 +62,17 @@ describe('a received package', () => {
     expect(screen.getByRole('heading', { name: 'Shared pump' })).toBeOnTheScreen();
   });
 
+  test('is imported, not uploaded, when it is chosen in the picker', async () => {
+    const app = await launchApp();
+    app.platform.picker.copyFile.mockImplementation((_file, destination) =>
+      app.platform.files.writeFile(destination, createPackageArchive()),
+    );
+    await app.pickFile('Pump.CADPKG', 500);
+
+    expect(screen.getByRole('heading', { name: 'Shared pump' })).toBeOnTheScreen();
+    expect(app.server.listRequests('POST /models')).toEqual([]);
+  });
+
   test('is held through a restart and sign-in', async () => {
     const app = await launchApp({ isSignedIn: false });
     await app.receiveFile(createPackageArchive());

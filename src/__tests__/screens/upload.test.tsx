@@ -113,6 +113,25 @@ test('retrying after a dropped connection reserves nothing more', async () => {
   expect(app.server.listRequests('POST /models')).toHaveLength(1);
 });
 
+test('retrying does not send a file that the server already has', async () => {
+  app.server.failures.set(SOURCE_ROUTE, 'responseLost');
+  await confirmUpload();
+  await pressButtons('Retry upload');
+
+  expect(getButton(/^Suspension, Queued/)).toBeOnTheScreen();
+  expect(app.server.listRequests(SOURCE_ROUTE)).toHaveLength(1);
+});
+
+test('a cached balance of 0 does not block an upload after a refund', async () => {
+  app.server.account.credits = 0;
+  await app.resume();
+  app.server.addTransaction({ amount: 1, reason: 'refund' });
+
+  await app.pickFile('Suspension.step', MEGABYTE);
+
+  expect(getButton('Upload for 1 credit')).toBeOnTheScreen();
+});
+
 test('an interrupted upload resumes on reconnecting', async () => {
   app.server.failures.set(SOURCE_ROUTE, 'unreachable');
   await confirmUpload();

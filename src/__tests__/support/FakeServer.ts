@@ -51,6 +51,7 @@ export class FakeServer {
   isReachable = true;
   readonly failures = new Map<string, Failure>();
   private readonly requests: RecordedRequest[] = [];
+  private readonly uploadedModelIds = new Set<string>();
   private modelCount = 0;
 
   addModel(fields: Partial<Model> = {}): Model {
@@ -208,10 +209,18 @@ export class FakeServer {
     if (!model) {
       return { status: 404, data: { code: 'NOT_FOUND' } };
     }
+    if (subresource === 'thumbnail') {
+      return { status: 200, data: new Uint8Array(8) };
+    }
     if (subresource === 'package') {
       return { status: 200, data: createPackageArchive({ packageId: model.packageId, name: 'Name at conversion' }) };
     }
-    if (subresource === 'jobs' || subresource === 'retry') {
+    if (subresource === 'jobs' && !this.uploadedModelIds.has(modelId)) {
+      return { status: 409, data: { code: 'UPLOAD_INCOMPLETE' } };
+    }
+    if (subresource === 'source') {
+      this.uploadedModelIds.add(modelId);
+    } else if (subresource === 'jobs' || subresource === 'retry') {
       model.status = 'queued';
     } else if (method === 'PATCH') {
       model.name = body.name;

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
+import { Image } from 'react-native';
 import { useActionQueueStore } from '@/store/actionQueueStore';
 import { useDeviceIndexStore } from '@/store/deviceIndexStore';
 import { useIncomingFileStore } from '@/store/incomingFileStore';
@@ -34,6 +35,10 @@ export function getButton(name: string | RegExp) {
 
 export function queryButton(name: string | RegExp) {
   return screen.queryByRole('button', { name });
+}
+
+export function countThumbnails() {
+  return screen.UNSAFE_getAllByType(Image).filter(image => image.props.source.uri).length;
 }
 
 export async function pressButtons(...names: (string | RegExp)[]) {

@@ -32,6 +32,7 @@ export function createFakePlatform() {
     zip: createBlobZipService(storedFiles),
     picker: {
       pickFile: jest.fn(async (): Promise<PickedFile | null> => null),
+      copyFile: jest.fn(),
       releaseFile: jest.fn(async () => {}),
     },
     transfers: { uploadFile: jest.fn(), downloadFile: jest.fn() } as jest.Mocked<TransferService>,

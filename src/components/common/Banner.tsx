@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { applyAlpha, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/theme';
+import { applyAlpha, MIN_TOUCH_SIZE, palettes, radii, spacing, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,8 +15,12 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, message, action }: BannerProps) {
   const color = useTheme().colors[tone];
+  // The light palette's tones are dark enough for text, and would give a grey fill.
+  const fillColor = palettes.dark[tone];
   return (
-    <View style={[styles.banner, { backgroundColor: applyAlpha(color, 0.1), borderColor: applyAlpha(color, 0.3) }]}>
+    <View
+      style={[styles.banner, { backgroundColor: applyAlpha(fillColor, 0.14), borderColor: applyAlpha(color, 0.3) }]}
+    >
       <Icon icon={icon} color={tone} />
       <View accessible aria-live="polite" style={styles.text}>
         <Text variant="footnote" font="semibold" color={tone}>

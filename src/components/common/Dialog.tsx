@@ -17,6 +17,8 @@ interface DialogProps {
   onClose: () => void;
   /** False keeps the dialog open on a backdrop or back button press, which protects unsaved input. */
   dismissible?: boolean;
+  /** See `Overlay`. */
+  inline?: boolean;
   children?: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function Dialog({
   closeLabel = 'Cancel',
   onClose,
   dismissible = true,
+  inline,
   children,
 }: DialogProps) {
   const styles = useStyles();
@@ -41,7 +44,7 @@ export function Dialog({
   }
 
   return (
-    <Overlay visible={visible} position="center" onClose={handleDismiss}>
+    <Overlay visible={visible} position="center" inline={inline} onClose={handleDismiss}>
       <View style={styles.dialog}>
         <ScrollView
           alwaysBounceVertical={false}

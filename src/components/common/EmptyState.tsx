@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { Icon } from './Icon';
 import { Logo } from './Logo';
@@ -14,13 +14,18 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+const MIN_HEIGHT_FOR_ARTWORK = 600;
+
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <View style={styles.artwork}>
-        {icon ? <Icon icon={icon} size={36} color="textMuted" strokeWidth={1.5} /> : <Logo size={56} />}
-      </View>
+      {height >= MIN_HEIGHT_FOR_ARTWORK && (
+        <View style={styles.artwork}>
+          {icon ? <Icon icon={icon} size={36} color="textMuted" strokeWidth={1.5} /> : <Logo size={56} />}
+        </View>
+      )}
       <Text role="heading" variant="title" font="bold" align="center">
         {title}
       </Text>

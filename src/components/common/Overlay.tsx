@@ -8,12 +8,14 @@ import { spacing } from '@/theme';
 interface OverlayProps {
   visible: boolean;
   position: 'center' | 'bottom';
+  /** Draws in the parent view instead of a native modal, of which iOS can present only one at a time. */
+  inline?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** The modal layer of sheets and dialogs. The backdrop, Android's back button and VoiceOver's escape close it. */
-export function Overlay({ visible, position, onClose, children }: OverlayProps) {
+export function Overlay({ visible, position, inline, onClose, children }: OverlayProps) {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
@@ -21,6 +23,7 @@ export function Overlay({ visible, position, onClose, children }: OverlayProps) 
   return (
     <Modal
       isVisible={visible}
+      coverScreen={!inline}
       animationIn={slides ? 'slideInUp' : 'fadeIn'}
       animationOut={slides ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={220}

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { createThemedStyles, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -19,10 +20,11 @@ interface ScreenProps {
 export function Screen({ title, onBack, headerLeft, headerRight, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View style={styles.screen}>
-      <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
+      <View style={[styles.header, sideInsets, { paddingTop: insets.top }, isTablet && styles.tabletHeader]}>
         <View style={styles.headerSide}>
           {onBack ? (
             <IconButton icon={ChevronLeft} label="Back" onPress={onBack} style={styles.backButton} />
@@ -49,6 +51,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  tabletHeader: { paddingLeft: spacing.sm, paddingRight: spacing.sm },
   headerSide: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: 48, paddingLeft: spacing.lg },
   headerRight: { justifyContent: 'flex-end', paddingLeft: 0, paddingRight: spacing.lg },
   backButton: { marginLeft: -spacing.md },

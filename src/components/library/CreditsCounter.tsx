@@ -1,24 +1,22 @@
 import Coins from 'lucide-react-native/icons/coins';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import { formatCount } from '@/utils/format';
 
-/** Below this window width, at 100% font size, only the number fits beside the title. */
-const MIN_WIDTH_FOR_UNIT = 350;
-
 export function CreditsCounter({ balance, onPress }: { balance: number | undefined; onPress: () => void }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const label = balance === undefined ? 'Credits' : formatCount(balance, 'credit');
   return (
     <Touchable aria-label={label} accessibilityHint="Opens Credits" onPress={onPress} style={styles.touchTarget}>
       <View style={styles.pill}>
         <Icon icon={Coins} size={16} color="textMuted" />
         <Text variant="footnote" font="semibold" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.label}>
-          {width / fontScale >= MIN_WIDTH_FOR_UNIT ? label : (balance ?? label)}
+          {isNarrow ? (balance ?? label) : label}
         </Text>
       </View>
     </Touchable>

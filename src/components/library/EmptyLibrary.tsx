@@ -11,7 +11,7 @@ export function EmptyLibrary({ onBrowseFormats }: { onBrowseFormats: () => void 
   return (
     <EmptyState
       title="No models yet — tap Upload"
-      message="Pick a 2D or 3D CAD file up to 500 MB. Your first 5 credits are free."
+      message="Pick a 2D or 3D CAD file up to 500&nbsp;MB. Your first 5 credits are free."
     >
       <Touchable aria-label="See supported formats" onPress={onBrowseFormats} style={styles.formats}>
         {FEATURED_FORMATS.map(sourceFormat => (

@@ -10,6 +10,7 @@ export function ImportFailureDialog() {
   const failure = useIncomingFileStore(state => state.failure);
   return (
     <Dialog
+      inline
       visible={failure !== null}
       title={INVALID_PACKAGE_MESSAGE}
       message={failure?.error instanceof InsufficientSpaceError ? describeError(failure.error) : INVALID_PACKAGE_ADVICE}

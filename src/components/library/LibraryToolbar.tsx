@@ -9,6 +9,7 @@ import { SearchField } from '@/components/common/SearchField';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { usePlatform } from '@/contexts/PlatformContext';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { setPreferences, usePreferencesStore } from '@/store/preferencesStore';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
@@ -21,9 +22,8 @@ export interface LibraryFilter {
 
 const STATUS_OPTIONS = [null, 'ready', 'processing', 'failed', 'uploading', 'queued'] as const;
 const SORT_LABELS = { newest: 'Newest first', name: 'By name' };
-/** Window widths at 100% font size. */
+/** The window width at 100% font size. */
 const MIN_WIDTH_FOR_ONE_ROW = 800;
-const MIN_WIDTH_FOR_SORT_LABEL = 350;
 
 interface LibraryToolbarProps {
   filter: LibraryFilter;
@@ -34,6 +34,7 @@ interface LibraryToolbarProps {
 export function LibraryToolbar({ filter, onChange, banner }: LibraryToolbarProps) {
   const styles = useStyles();
   const platform = usePlatform();
+  const isNarrow = useIsNarrow();
   const isTablet = useIsTablet();
   const { width, fontScale } = useWindowDimensions();
   const sortOrder = usePreferencesStore(state => state.sortOrder);
@@ -80,7 +81,7 @@ export function LibraryToolbar({ filter, onChange, banner }: LibraryToolbarProps
           style={styles.sortButton}
         >
           <Icon icon={sortOrder === 'name' ? ArrowDownAZ : ArrowDownUp} size={16} color="textMuted" />
-          {width / fontScale >= MIN_WIDTH_FOR_SORT_LABEL && (
+          {!isNarrow && (
             <Text variant="footnote" font="semibold">
               {SORT_LABELS[sortOrder]}
             </Text>

@@ -1,13 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Gradient } from '@/components/common/Gradient';
-import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useDisplayStatus } from '@/hooks/useDisplayStatus';
-import { useModelProgress } from '@/hooks/useModelProgress';
 import { describeFailure } from '@/services/conversionFailure';
 import { createThemedStyles, radii, spacing } from '@/theme';
+import { ModelActivity } from './ModelActivity';
 import type { ModelItemProps } from './ModelRow';
 import { createAccessibilityLabel, ModelSummary } from './ModelSummary';
 import { ThumbnailImage } from './Thumbnail';
@@ -16,7 +15,6 @@ import { UploadControls } from './UploadControls';
 export const ModelCard = memo(function ModelCard({ model, onPress }: ModelItemProps) {
   const styles = useStyles();
   const status = useDisplayStatus(model);
-  const progress = useModelProgress(model);
   const isDimmed = status === 'needsConnection';
 
   return (
@@ -29,16 +27,12 @@ export const ModelCard = memo(function ModelCard({ model, onPress }: ModelItemPr
         <View style={[styles.preview, isDimmed && styles.dimmedPreview]}>
           {model.status === 'ready' && <Gradient />}
           <ThumbnailImage model={model} iconSize={40} />
-          {model.remote?.status === 'failed' && (
+          {status === 'failed' && model.remote && (
             <Text variant="footnote" color="textMuted" align="center">
               {describeFailure(model.remote).title}
             </Text>
           )}
-          {progress && (
-            <View style={styles.progress}>
-              <ProgressBar {...progress} />
-            </View>
-          )}
+          <ModelActivity model={model} status={status} style={styles.activity} />
         </View>
         <View style={styles.summary}>
           <ModelSummary model={model} status={status} />
@@ -70,7 +64,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceRaised,
   },
   dimmedPreview: { opacity: 0.5 },
-  progress: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.md },
+  activity: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.md },
   summary: { padding: spacing.lg },
   controls: { top: spacing.xs, right: spacing.xs },
 }));

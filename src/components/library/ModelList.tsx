@@ -56,6 +56,8 @@ export function ModelList({ models, columnCount, scrollResetKey, emptyState, onO
   }
   return (
     <FlashList
+      // FlashList keeps the measured item heights when numColumns changes.
+      key={columnCount}
       ref={listRef}
       data={models}
       numColumns={columnCount}

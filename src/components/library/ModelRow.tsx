@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { ProgressBar } from '@/components/common/ProgressBar';
 import { Touchable } from '@/components/common/Touchable';
 import { useDisplayStatus } from '@/hooks/useDisplayStatus';
-import { useModelProgress } from '@/hooks/useModelProgress';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { LibraryModel } from '@/services/library';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { ModelActivity } from './ModelActivity';
 import { createAccessibilityLabel, ModelSummary } from './ModelSummary';
 import { Thumbnail } from './Thumbnail';
 import { UploadControls } from './UploadControls';
@@ -18,7 +18,7 @@ export interface ModelItemProps {
 export const ModelRow = memo(function ModelRow({ model, onPress }: ModelItemProps) {
   const styles = useStyles();
   const status = useDisplayStatus(model);
-  const progress = useModelProgress(model);
+  const isNarrow = useIsNarrow();
   const isDimmed = status === 'needsConnection';
   const hasControls = model.status === 'uploading';
   const controlsWidth = (status === 'interrupted' ? 2 : 1) * MIN_TOUCH_SIZE - spacing.lg;
@@ -31,7 +31,7 @@ export const ModelRow = memo(function ModelRow({ model, onPress }: ModelItemProp
         style={[styles.row, isDimmed && styles.dimmedRow]}
       >
         <View style={isDimmed && styles.dimmedThumbnail}>
-          <Thumbnail model={model} size={60} />
+          <Thumbnail model={model} size={isNarrow ? 44 : 60} />
         </View>
         <View style={styles.content}>
           <ModelSummary
@@ -39,11 +39,11 @@ export const ModelRow = memo(function ModelRow({ model, onPress }: ModelItemProp
             status={status}
             accessory={hasControls ? <View style={{ width: controlsWidth }} /> : undefined}
           />
-          {progress && (
-            <View style={hasControls && { marginRight: controlsWidth + spacing.sm }}>
-              <ProgressBar {...progress} />
-            </View>
-          )}
+          <ModelActivity
+            model={model}
+            status={status}
+            style={[styles.activity, hasControls && { marginRight: controlsWidth + spacing.sm }]}
+          />
         </View>
       </Touchable>
       {hasControls && <UploadControls model={model} isInterrupted={status === 'interrupted'} style={styles.controls} />}
@@ -58,7 +58,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 76,
-    paddingVertical: 6,
+    paddingVertical: 7,
     paddingLeft: 7,
     paddingRight: spacing.md,
     borderRadius: radii.lg,
@@ -68,6 +68,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   dimmedRow: { backgroundColor: colors.background },
   dimmedThumbnail: { opacity: 0.5 },
-  content: { flex: 1, gap: 2 },
+  content: { flex: 1 },
+  activity: { marginTop: 2, marginBottom: -2 },
   controls: { right: spacing.xs, bottom: 0 },
 }));

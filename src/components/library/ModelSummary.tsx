@@ -13,7 +13,7 @@ import { formatBytes, formatDate, formatSourceFormat } from '@/utils/format';
 import { STATUS_STYLES, StatusPill } from './StatusPill';
 
 /** The status pill wraps below the name when less than this is left for the name, at 100% font size. */
-const MIN_NAME_WIDTH = 96;
+const MIN_NAME_WIDTH = 84;
 
 function formatMetadata(model: LibraryModel): string {
   const size = formatBytes(model.sourceSizeBytes ?? model.processedSizeBytes ?? 0);

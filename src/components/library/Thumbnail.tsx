@@ -48,5 +48,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.sm,
     backgroundColor: colors.surfaceRaised,
   },
-  image: { position: 'absolute', width: '100%', height: '100%' },
+  image: { position: 'absolute', width: '92%', height: '92%' },
 }));

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { StatusPill } from '@/components/library/StatusPill';
 import { Thumbnail } from '@/components/library/Thumbnail';
+import { useDisplayStatus } from '@/hooks/useDisplayStatus';
 import type { LibraryModel } from '@/services/library';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/format';
@@ -21,18 +22,19 @@ function describeContent({ dimension, componentCount, sheetCount, sourceFormat, 
 
 export function ModelHeading({ model }: { model: LibraryModel }) {
   const [isRenaming, setIsRenaming] = useState(false);
+  const displayStatus = useDisplayStatus(model);
   const isReady = model.status === 'ready';
   return (
     <View>
       <View style={styles.heading}>
         {!isReady && <Thumbnail model={model} size={60} />}
         <View style={styles.text}>
-          <Text role="heading" variant="title" font="bold">
+          <Text role="heading" variant="title" font="bold" numberOfLines={4}>
             {model.name}
           </Text>
           <View style={styles.metadata}>
             <FormatBadge sourceFormat={model.sourceFormat} />
-            <StatusPill status={model.status} />
+            <StatusPill status={displayStatus === 'needsConnection' ? model.status : displayStatus} />
             {isReady && (
               <Text variant="footnote" color="textMuted">
                 {describeContent(model)}

@@ -1,9 +1,9 @@
-import { exists, unlink } from '@dr.pogodin/react-native-fs';
+import { copyFile, exists, unlink } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { PickerService } from '../types';
-import { decodeFileUri } from './paths';
+import { decodeFileUri, prepareDestination } from './paths';
 
 export const picker: PickerService = {
   async pickFile() {
@@ -17,6 +17,10 @@ export const picker: PickerService = {
       }
       throw error;
     }
+  },
+
+  async copyFile(file, destination) {
+    await copyFile(decodeFileUri(file.uri), await prepareDestination(destination));
   },
 
   async releaseFile(file) {
