@@ -4,6 +4,8 @@ import { PREVIEW_URL } from './settings';
 
 /** The preview's own files stay available, as an installed app's do, so `page.reload()` is a cold start. */
 export async function setAirplaneMode(page: Page, isEnabled: boolean): Promise<void> {
+  // A page served by a route has no IP address, so Chromium asks before it may reach the test server again.
+  await page.context().grantPermissions(['local-network-access'], { origin: PREVIEW_URL });
   await page.route(`${PREVIEW_URL}/**`, async route => {
     const response = await fetch(route.request().url());
     const body = Buffer.from(await response.arrayBuffer());

@@ -11,13 +11,13 @@ export async function holdRequests(page: Page, pathPattern: string): Promise<() 
   };
 }
 
-/** Returns a function that cuts the connection, which fails the transfers in progress. */
-export async function limitBandwidth(page: Page, bytesPerSecond: number): Promise<() => Promise<void>> {
+export async function limitBandwidth(page: Page, bytesPerSecond: number): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  const conditions = { latency: 0, downloadThroughput: bytesPerSecond, uploadThroughput: bytesPerSecond };
   await session.send('Network.enable');
-  await session.send('Network.emulateNetworkConditions', { ...conditions, offline: false });
-  return async () => {
-    await session.send('Network.emulateNetworkConditions', { ...conditions, offline: true });
-  };
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: bytesPerSecond,
+    uploadThroughput: bytesPerSecond,
+  });
 }
