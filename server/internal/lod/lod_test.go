@@ -77,6 +77,12 @@ func TestReducedPartKeepsItsPositionColorAndClosedFlag(t *testing.T) {
 	assert.NotEmpty(t, actual.Geometry.EdgeIndices)
 }
 
+func TestFacetsMadeBySimplificationAreNotOutlined(t *testing.T) {
+	model := optimizeNodes(t, newCopies(scenetest.NewCylinder(10, 400, 256), 1))
+
+	assert.Empty(t, buildLevels(t, model, 24)[0][0].Geometry.EdgeIndices)
+}
+
 func TestLargeSimplePartStaysWholeBesideSmallIntricateOnes(t *testing.T) {
 	column := newCopies(scenetest.NewCylinder(300, 3000, 24), 1)
 	model := optimizeNodes(t, append(column, newCopies(scenetest.NewCylinder(3, 20, 256), 30)...))

@@ -125,26 +125,9 @@ func readOutput(path string, reductions []*reduction) error {
 		if err := binary.Read(reader, binary.LittleEndian, indices); err != nil {
 			return fmt.Errorf("read %d simplified indices: %w", indexCount, err)
 		}
-		// Optimizing the remaining triangles again gives them their own normals, edges and closed flag.
-		if item.result, item.center, err = optimize.BuildGeometry(extractMesh(item.source, indices)); err != nil {
+		if err := item.buildResult(indices); err != nil {
 			return err
 		}
 	}
 	return nil
-}
-
-// extractMesh returns the triangles that indices forms from the vertices of source. It renumbers indices in place.
-func extractMesh(source *optimize.Geometry, indices []uint32) *scene.Mesh {
-	primitive := scene.Primitive{Indices: indices}
-	// vertexNumbers holds the new index of each vertex plus 1.
-	vertexNumbers := make([]uint32, len(source.Positions))
-	for corner, vertex := range indices {
-		if vertexNumbers[vertex] == 0 {
-			primitive.Positions = append(primitive.Positions, source.Positions[vertex].Float64())
-			primitive.VertexColors = append(primitive.VertexColors, source.Colors[vertex])
-			vertexNumbers[vertex] = uint32(len(primitive.Positions))
-		}
-		indices[corner] = vertexNumbers[vertex] - 1
-	}
-	return &scene.Mesh{Primitives: []scene.Primitive{primitive}}
 }

@@ -30,13 +30,7 @@ export function ViewerLoading({ thumbnail, label, progress, ...header }: ViewerL
           <Text aria-live="polite" font="semibold">
             {label}
           </Text>
-          {percent === null ? (
-            <ActivityIndicator color={colors.textMuted} />
-          ) : (
-            <Text variant="footnote" font="mono" color="textMuted">
-              {percent}%
-            </Text>
-          )}
+          {percent === null && <ActivityIndicator color={colors.textMuted} />}
         </View>
         {percent !== null && <ProgressBar label={label} percent={percent} />}
       </View>
