@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"os"
 	"path/filepath"
+	"runtime/debug"
 
 	"cutaway/server/internal/cadpkg"
 	"cutaway/server/internal/failure"
@@ -27,6 +28,7 @@ func (c *conversion) packageScene(ctx context.Context, imported *scene.Scene, so
 		return Result{}, err
 	}
 	c.progress.reportPercent(percentOptimized)
+	debug.FreeOSMemory() // The imported scene is several times the size of the model, and the simplifier needs the room.
 	thumbnailPNG, err := thumbnail.Encode(thumbnail.RenderModel(model))
 	if err != nil {
 		return Result{}, err

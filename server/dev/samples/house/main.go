@@ -99,7 +99,8 @@ func (b *builder) addGroundFloor(floor product) {
 	b.addOpening(partition.product, b.addBox(finish{}, 3.4, -0.1, -0.1, 5.4, 0.3, 2.3))
 	b.addStair(b.moveOnFloor(floor, 4.8, 6.7, east), 15, 0.27, storeyHeight/16, 1)
 	for _, x := range []float64{5.9, 10.76} {
-		b.addElement(b.moveOnFloor(floor, x, -1.7, east), "IFCCOLUMN", "Balcony post", b.frame, b.addBox(b.frame, 0, 0, -0.02, 0.14, 0.14, wallHeight))
+		post := b.addBox(b.frame, 0, 0, -0.02, 0.14, 0.14, wallHeight)
+		b.addElement(b.moveOnFloor(floor, x, -1.7, east), "IFCCOLUMN", "Balcony post", b.frame, post)
 	}
 	b.addSpace(floor, "Kitchen", 0.3, 0.3, 3.58, 7.7)
 	b.addSpace(floor, "Living room", 3.7, 0.3, 10.7, 7.7)

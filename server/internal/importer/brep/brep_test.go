@@ -13,8 +13,10 @@ import (
 	"cutaway/server/internal/importer/occt/occttest"
 )
 
+const twoBoxesScript = "box first 10 20 30; copy first second; ttranslate second 50 0 0; compound first second both; save both output"
+
 func TestImport(t *testing.T) {
-	data := occttest.Generate(t, "box first 10 20 30; copy first second; ttranslate second 50 0 0; compound first second both; save both output")
+	data := occttest.Generate(t, twoBoxesScript)
 	model := importertest.MustImport(t, brep.Import, "boxes.brep", data)
 
 	t.Run("assumes millimetres", func(t *testing.T) {

@@ -27,6 +27,8 @@ const (
 	// maxLoadedBytes divided by the file size.
 	minElementsPerWorker = 600
 	maxLoadedBytes       = 750 << 20
+	// coresPerWorker allows for the thread on which Node optimizes the WebAssembly code.
+	coresPerWorker = 2
 	// maxRestartCount is how often a worker resumes after an element that crashed or stalled it.
 	maxRestartCount = 10
 )
@@ -48,9 +50,11 @@ func newMesher(source importer.Source) *mesher {
 }
 
 // meshElements returns the class and geometry of the model's objects, and adds a warning for each that it left out.
-func (m *mesher) meshElements(ctx context.Context, building *model, fileSize int, warnings *warning.List) (map[part21.Entity]element, error) {
+func (m *mesher) meshElements(
+	ctx context.Context, building *model, fileSize int, warnings *warning.List,
+) (map[part21.Entity]element, error) {
 	m.elementCount = len(building.objects)
-	workerCount := max(1, min(runtime.GOMAXPROCS(0), m.elementCount/minElementsPerWorker, maxLoadedBytes/fileSize))
+	workerCount := max(1, min(runtime.GOMAXPROCS(0)/coresPerWorker, m.elementCount/minElementsPerWorker, maxLoadedBytes/fileSize))
 	queues := make([][]part21.Entity, workerCount)
 	for index, object := range building.objects {
 		queues[index%workerCount] = append(queues[index%workerCount], object)

@@ -25,11 +25,14 @@ proc read_inputs {format input_count} {
 }
 
 # Returns 0.2 mm, kept between 1/2000 and 1/100 of the diagonal of the shape in the global variable "part".
-proc calculate_deflection {} {
-    global part
+proc calculate_deflection {label} {
+    global document part
     if {[catch {
-        lassign [bounding part -finite] x0 y0 z0 x1 y1 z1
-        set diagonal [expr {sqrt(($x1 - $x0) ** 2 + ($y1 - $y0) ** 2 + ($z1 - $z0) ** 2)}]
+        set diagonal [expr {$::env(INPUT_FORMAT) eq "step" ? double([lindex [GetName document $label] 1]) : 0}]
+        if {$diagonal == 0} {
+            lassign [bounding part -finite] x0 y0 z0 x1 y1 z1
+            set diagonal [expr {sqrt(($x1 - $x0) ** 2 + ($y1 - $y0) ** 2 + ($z1 - $z0) ** 2)}]
+        }
     }]} {
         return 0.2
     }
@@ -43,7 +46,7 @@ proc mesh_parts {} {
     foreach label [XGetTopLevelShapes document] {
         if {[XNbComponents document $label] > 0} continue
         XGetShape part document $label
-        catch {incmesh part [calculate_deflection] -angular 28.648 -parallel}
+        catch {incmesh part [calculate_deflection $label] -angular 28.648 -parallel}
         if {[regexp {(\d+) empty faces} [trinfo part] match count]} {
             incr failed_face_count $count
         }

@@ -26,7 +26,8 @@ type Format string
 
 // The input formats.
 const (
-	// STEP takes one input, which must not name other files.
+	// STEP takes one input, which must not name other files. The second word of each product's name is the diagonal
+	// from which its deflection follows, or 0 for its own.
 	STEP Format = "step"
 	// IGES takes one input.
 	IGES Format = "iges"

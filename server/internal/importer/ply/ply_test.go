@@ -66,7 +66,9 @@ func TestTextVariantsGiveSameModel(t *testing.T) {
 }
 
 func TestPointCloudIsNotSupported(t *testing.T) {
-	_, err := importertest.Import(t, ply.Import, "cloud.ply", importertest.Files{"cloud.ply": []byte(strings.Replace(textQuad, "face 1", "face 0", 1))})
+	text := strings.Replace(textQuad, "face 1", "face 0", 1)
+
+	_, err := importertest.Import(t, ply.Import, "cloud.ply", importertest.Files{"cloud.ply": []byte(text)})
 
 	importertest.RequireFailure(t, failure.GeometryNotSupported, err)
 }

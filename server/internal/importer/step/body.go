@@ -28,6 +28,12 @@ type body struct {
 	faceColors []faceColor
 	// offset is subtracted from the body's points, in the unit of space.
 	offset geom.Vec3
+
+	// A split body has pieces. A piece has faces in place of item, and the diagonal of the whole body in millimetres, so
+	// that all pieces divide their common edges alike.
+	pieces   []*body
+	faces    []part21.Entity
+	diagonal float64
 }
 
 type faceColor struct {
@@ -82,14 +88,21 @@ func (w *Writer) addBody(source *body) int {
 		}
 		return id
 	}
-	itemID := mapReference(source.item)
+	firstID := w.lastID + 1
+	var faceReferences []byte
+	for _, face := range source.faces {
+		faceReferences = fmt.Appendf(faceReferences, ",#%d", mapReference(face))
+	}
+	if source.faces == nil {
+		mapReference(source.item)
+	}
 	contextID := defaultContextID
 	if source.space.context.Exists() {
 		contextID = mapReference(source.space.context)
 	}
-	for index := 0; index < len(queue); index++ {
-		entity := queue[index]
-		w.text = append(strconv.AppendInt(append(w.text, '#'), int64(itemID+index), 10), '=')
+	for id := firstID; id <= w.lastID; id++ {
+		entity := queue[id-firstID]
+		w.text = append(strconv.AppendInt(append(w.text, '#'), int64(id), 10), '=')
 		if source.offset != (geom.Vec3{}) && isSpatialPoint(entity) {
 			point := entity.At(1).Vec3().Sub(source.offset)
 			w.text = fmt.Appendf(w.text, "CARTESIAN_POINT('',(%.15E,%.15E,%.15E))", point.X, point.Y, point.Z)
@@ -97,6 +110,10 @@ func (w *Writer) addBody(source *body) int {
 			w.text = entity.AppendCopy(w.text, mapReference)
 		}
 		w.text = append(w.text, ";\n"...)
+	}
+	itemID := firstID
+	if source.faces != nil {
+		itemID = w.AddEntity("SHELL_BASED_SURFACE_MODEL('',(#%d))", w.AddEntity("OPEN_SHELL('',(%s))", faceReferences[1:]))
 	}
 	w.addFaceColors(source.faceColors, idsByEntity, contextID)
 	return w.AddEntity("SHAPE_REPRESENTATION('',(#%d),#%d)", itemID, contextID)
@@ -134,14 +151,7 @@ func isSpatialPoint(entity part21.Entity) bool {
 // calculateOffset returns the first vertex of source if that is far from the origin, and otherwise the zero vector.
 func calculateOffset(source *body) geom.Vec3 {
 	for _, shell := range listShells(source.item) {
-		firstFace := shell.At(1).At(0).Entity()
-		loop := firstFace.At(1).At(0).Entity().Follow(1)
-		point := loop.At(1).At(0).Entity()
-		if loop.Type() == "EDGE_LOOP" {
-			edge := point.Follow(3)
-			point = edge.Follow(1).Follow(1)
-		}
-		if position := point.At(1).Vec3(); position.Length()*float64(source.space.unit) > maxUnshiftedDistance {
+		if position := readFirstVertex(shell.At(1).At(0).Entity()); position.Length()*float64(source.space.unit) > maxUnshiftedDistance {
 			return position
 		}
 	}

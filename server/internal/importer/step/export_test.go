@@ -17,3 +17,10 @@ func NewImporter(workerCount int, shardTimeout time.Duration, drawPath string) i
 		return session.importSource(ctx)
 	}
 }
+
+// ImportSplit is Import with every body of more than four faces split.
+func ImportSplit(ctx context.Context, source importer.Source) (*scene.Scene, error) {
+	session := NewSession(source)
+	session.maxFaceCount = 4
+	return session.importSource(ctx)
+}

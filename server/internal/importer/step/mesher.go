@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"strconv"
+	"strings"
 	"sync"
 	"time"
 
@@ -34,7 +35,13 @@ type mesher struct {
 // meshBodies gives each body's node its mesh. A body that crashes or stalls Open CASCADE is left out with a warning.
 func (s *Session) meshBodies(ctx context.Context) error {
 	run := &mesher{Session: s}
-	groups := groupEqualBodies(s.bodies, s.workerCount)
+	var pieces []*body
+	for _, current := range s.bodies {
+		current.resolveColors()
+		current.offset = calculateOffset(current)
+		pieces = append(pieces, splitBody(current, s.maxFaceCount)...)
+	}
+	groups := groupEqualBodies(pieces, s.workerCount)
 	for _, group := range groups {
 		run.totalBytes += group.byteCount
 	}
@@ -47,7 +54,7 @@ func (s *Session) meshBodies(ctx context.Context) error {
 	if err := workers.Wait(); err != nil {
 		return err
 	}
-	return run.reportOmissions()
+	return run.finishBodies()
 }
 
 func (m *mesher) meshWithRetry(ctx context.Context, current *shard) error {
@@ -83,7 +90,8 @@ func isCausedByInput(err error) bool {
 
 func assignMeshes(current *shard, roots []*scene.Node) {
 	for _, root := range roots {
-		index, err := strconv.Atoi(root.Name)
+		indexText, _, _ := strings.Cut(root.Name, " ")
+		index, err := strconv.Atoi(indexText)
 		mesh := &scene.Mesh{Primitives: occt.ListPrimitives(root)}
 		if err != nil || index < 0 || index >= len(current.groups) || mesh.TriangleCount() == 0 {
 			continue
@@ -96,11 +104,13 @@ func assignMeshes(current *shard, roots []*scene.Node) {
 	}
 }
 
-// reportOmissions adds a warning for each body without a mesh, or fails if that is every body.
-func (m *mesher) reportOmissions() error {
+// finishBodies joins split bodies. It adds a warning for each body without a mesh, or fails if that is every body.
+func (m *mesher) finishBodies() error {
 	failedBodyCount := 0
 	for _, current := range m.bodies {
-		if current.node.Mesh == nil {
+		if failedFaceCount := current.joinPieces(); current.node.Mesh != nil {
+			m.failedFaceCount += failedFaceCount
+		} else {
 			failedBodyCount++
 			m.result.Warnings.Add(warning.GeometrySkipped, "Left out a body of %s that could not be meshed.", current.partName)
 		}

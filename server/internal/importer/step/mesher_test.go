@@ -78,6 +78,20 @@ func TestRepeatedBodyIsMeshedOnce(t *testing.T) {
 	assert.Equal(t, 300, model.CountLeaves())
 }
 
+func TestSplitBodyIsOneClosedPartWithItsColors(t *testing.T) {
+	file := steptest.NewFile()
+	box := file.AddBox(geom.Vec3{}, cubeSize)
+	file.SetColor(box.SolidID, "blue")
+	file.SetColor(box.FaceIDs[3], "red")
+	file.AddPart("Cube", box.SolidID)
+
+	model := importertest.MustImport(t, step.ImportSplit, "cube.step", file.Finish())
+
+	require.Len(t, model.Instances, 1)
+	assert.True(t, model.Components[0].Closed)
+	assert.Equal(t, []string{"0000FFFF", "FF0000FF"}, importertest.ListHexColors(model))
+}
+
 func buildFileWithMarkedBody() []byte {
 	file := steptest.NewFile()
 	frame := file.AddPart("Frame")
@@ -92,7 +106,9 @@ func TestBodyThatCrashesConverterIsLeftOutAndListed(t *testing.T) {
 	model := importertest.MustImport(t, importScene, "frame.step", buildFileWithMarkedBody())
 
 	assert.Equal(t, []string{"Frame", "  Plain"}, importertest.FormatTree(model))
-	assert.Equal(t, warning.List{{Code: warning.GeometrySkipped, Detail: "Left out a body of Intricate that could not be meshed."}}, model.Warnings)
+	assert.Equal(t, warning.List{
+		{Code: warning.GeometrySkipped, Detail: "Left out a body of Intricate that could not be meshed."},
+	}, model.Warnings)
 }
 
 func TestConverterThatStallsOnEveryBodyTimesOut(t *testing.T) {

@@ -3,8 +3,8 @@ package step
 import (
 	"cmp"
 	"crypto/sha256"
+	"fmt"
 	"slices"
-	"strconv"
 
 	"golang.org/x/sync/errgroup"
 )
@@ -24,15 +24,13 @@ type shard struct {
 	byteCount int
 }
 
-// groupEqualBodies prepares bodies for writing and groups them. Many exporters repeat a part for each occurrence.
+// groupEqualBodies groups bodies by their text. Many exporters repeat a part for each occurrence.
 func groupEqualBodies(bodies []*body, workerCount int) []*bodyGroup {
 	digests, byteCounts := make([][sha256.Size]byte, len(bodies)), make([]int, len(bodies))
 	var workers errgroup.Group
 	workers.SetLimit(workerCount)
 	for index, current := range bodies {
 		workers.Go(func() error {
-			current.resolveColors()
-			current.offset = calculateOffset(current)
 			writer := NewWriter()
 			writer.addBody(current)
 			digests[index], byteCounts[index] = sha256.Sum256(writer.text), len(writer.text)
@@ -71,11 +69,11 @@ func splitIntoShards(groups []*bodyGroup, shardCount int) []*shard {
 	return shards
 }
 
-// writeText returns a STEP file with one product for each group, named by its index.
+// writeText returns a STEP file with one product for each group, named by its index and its diagonal.
 func (s *shard) writeText() []byte {
 	writer := NewWriter()
 	for index, group := range s.groups {
-		writer.AddProduct(strconv.Itoa(index), writer.addBody(group.bodies[0]))
+		writer.AddProduct(fmt.Sprintf("%d %g", index, group.bodies[0].diagonal), writer.addBody(group.bodies[0]))
 	}
 	return writer.Finish()
 }

@@ -56,6 +56,7 @@ type Session struct {
 
 	workerCount   int
 	minShardBytes int
+	maxFaceCount  int
 	// shardTimeout is allowed for every shard, and again for each MiB of it.
 	shardTimeout time.Duration
 }
@@ -68,6 +69,7 @@ func NewSession(source importer.Source) *Session {
 		rootsByFile:   map[importer.File][]*scene.Node{source.File: nil},
 		workerCount:   runtime.GOMAXPROCS(0),
 		minShardBytes: 128 << 10,
+		maxFaceCount:  2000,
 		shardTimeout:  time.Minute,
 	}
 }

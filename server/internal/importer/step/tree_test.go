@@ -137,7 +137,8 @@ func buildRootFile(references ...string) []byte {
 	assembly := file.AddPart("Assembly")
 	for index, reference := range references {
 		part := file.AddPart(fmt.Sprintf("Part %c", 'A'+index))
-		file.AddEntity("APPLIED_DOCUMENT_REFERENCE(#%d,'',(#%d))", file.AddEntity("DOCUMENT_FILE('%s','','',$,'',$)", reference), part.DefinitionID)
+		documentID := file.AddEntity("DOCUMENT_FILE('%s','','',$,'',$)", reference)
+		file.AddEntity("APPLIED_DOCUMENT_REFERENCE(#%d,'',(#%d))", documentID, part.DefinitionID)
 		file.Place(assembly, part, geom.Vec3{X: 20 * float64(index)})
 	}
 	return file.Finish()
@@ -172,7 +173,9 @@ func TestReferenceOutsideUploadIsNotRead(t *testing.T) {
 }
 
 func TestCycleOfReferencesEnds(t *testing.T) {
-	_, err := importertest.Import(t, step.Import, "a.stp", importertest.Files{"a.stp": buildRootFile("b.stp"), "b.stp": buildRootFile("a.stp")})
+	files := importertest.Files{"a.stp": buildRootFile("b.stp"), "b.stp": buildRootFile("a.stp")}
+
+	_, err := importertest.Import(t, step.Import, "a.stp", files)
 
 	importertest.RequireFailure(t, failure.NoGeometry, err)
 }

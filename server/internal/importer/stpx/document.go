@@ -90,7 +90,8 @@ func (d *document) listFileNames(view *xmltree.Element) []string {
 func (d *document) readPlacement(view, usage *xmltree.Element) *geom.Matrix {
 	unit := d.findUnit(d.follow(view, "DefiningGeometry"))
 	relationship := d.follow(usage, "Placement", "GeometricRepresentationRelationship")
-	if transformation := cmp.Or(usage.Find("Placement", "CartesianTransformation"), relationship.Find("Transformation")); transformation != nil {
+	transformation := cmp.Or(usage.Find("Placement", "CartesianTransformation"), relationship.Find("Transformation"))
+	if transformation != nil {
 		axes := d.scanNumbers(transformation.Find("RotationMatrix"), "1 0 0 0 1 0 0 0 1")
 		transform := geom.Matrix{XAxis: axes.ReadVec3(), YAxis: axes.ReadVec3(), ZAxis: axes.ReadVec3()}
 		transform.Origin = d.readVector(transformation.Find("TranslationVector")).Scale(float64(unit))
