@@ -8,6 +8,7 @@ import {
   getCredits,
   listModels,
   listServerFiles,
+  requestApi,
   reserveUpload,
 } from './support/api';
 import {
@@ -51,6 +52,9 @@ test('2. a 120 MB STEP upload reserves 3 credits and goes from uploading to queu
   await getButton(page, '2 credits').click();
   await expect(page.getByLabel('timer-hold, Reserved, -3')).toBeVisible();
   expect((await getCredits(user)).balance).toBe(2);
+
+  // A held job occupies a worker until it is deleted.
+  await requestApi(user, 'DELETE', '/me');
 });
 
 test('3. a .txt file is refused and creates no row', async ({ page }) => {

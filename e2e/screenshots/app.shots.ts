@@ -113,8 +113,8 @@ test('a filled library', async ({ page }) => {
   const user = await createUser('design@example.com');
   await buyCredits(user);
   await renameModel(user, await convertFile(user, createTimerFile('timer-fail')), 'Pump housing');
-  await addSampleModels(user);
   await renameModel(user, await startConversion(user, createTimerFile('timer-hold')), 'Conveyor frame');
+  await addSampleModels(user);
   await launchApp(page, user);
   await captureBehindButton(page, /^Gearbox,/, 'detail-ready');
   await captureBehindButton(page, /^Pump housing,/, 'detail-failed');
