@@ -1,7 +1,7 @@
 import { type ColorScheme, FLOATING_SHADOW, palettes, type ThemeColors } from './tokens';
 
 /** Colours that lie on a model or stand for an axis are the same in both themes. */
-export const MODEL_COLORS = {
+const MODEL_COLORS = {
   accent: palettes.dark.accent,
   edge: '#0B0C0E',
   caps: ['#FF8F40', '#FFC266', '#E66133', '#FFCC85'],

@@ -93,7 +93,7 @@ export function createEntrancePose(settings: FirstPersonSettings, orientation: O
 }
 
 /** Applies the dead zone and the squared response to a knob deflection. */
-export function shapeDeflection({ x, y }: Point): Point {
+function shapeDeflection({ x, y }: Point): Point {
   const length = Math.hypot(x, y);
   if (length <= JOYSTICK_DEAD_ZONE) {
     return { x: 0, y: 0 };

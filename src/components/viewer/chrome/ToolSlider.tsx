@@ -30,8 +30,8 @@ export function ToolSlider({ label, step, stepCount, valueText, onChange }: Tool
 
   return (
     <Slider
-      aria-label={label}
-      aria-valuetext={valueText}
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       value={stepAtDragStart ?? step}
       step={1}
       maximumValue={stepCount}
