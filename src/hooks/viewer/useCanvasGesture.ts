@@ -39,24 +39,26 @@ export function useCanvasGesture(onLongPress: (point: Point) => void): ComposedG
 
 /** One finger orbits. Once a second has landed, the gesture pans and zooms until all fingers have lifted. */
 function createCameraGesture(viewport: Viewport): ComposedGesture {
-  let activeKind: DragKind | null = null;
-  let touchDownPoint: Point = { x: 0, y: 0 };
-  let totalMagnification = 1;
+  // One object, because the worklets Babel plugin gives each gesture callback a copy of the variables that it captures.
+  const state = { activeKind: null as DragKind | null, touchDownPoint: { x: 0, y: 0 }, totalMagnification: 1 };
 
   function beginDrag(kind: DragKind, point: Point): DragKind {
-    if (activeKind !== 'pan' && activeKind !== kind) {
-      activeKind = kind;
+    if (state.activeKind !== 'pan' && state.activeKind !== kind) {
+      state.activeKind = kind;
       viewport.beginDrag(kind, point);
     }
-    return activeKind;
+    return state.activeKind;
   }
 
   function endDrag(velocity: Point): void {
-    if (activeKind) {
-      viewport.endDrag(activeKind, Math.abs(totalMagnification - 1) < MAX_FLING_ZOOM ? velocity : NO_VELOCITY);
+    if (state.activeKind) {
+      viewport.endDrag(
+        state.activeKind,
+        Math.abs(state.totalMagnification - 1) < MAX_FLING_ZOOM ? velocity : NO_VELOCITY,
+      );
     }
-    activeKind = null;
-    totalMagnification = 1;
+    state.activeKind = null;
+    state.totalMagnification = 1;
   }
 
   const drag = Gesture.Pan()
@@ -65,14 +67,14 @@ function createCameraGesture(viewport: Viewport): ComposedGesture {
     .minDistance(DRAG_THRESHOLD_POINTS)
     .averageTouches(true)
     .onBegin(({ x, y }) => {
-      touchDownPoint = { x, y };
+      state.touchDownPoint = { x, y };
       viewport.rig.stopInertia();
     })
     .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
       const kind =
         numberOfPointers > 1
           ? beginDrag('pan', { x: x - changeX, y: y - changeY })
-          : beginDrag('orbit', touchDownPoint);
+          : beginDrag('orbit', state.touchDownPoint);
       viewport.rig.applyDrag(kind, { x: changeX, y: changeY });
     })
     .onFinalize(({ velocityX, velocityY }, success) => endDrag(success ? { x: velocityX, y: velocityY } : NO_VELOCITY));
@@ -81,7 +83,7 @@ function createCameraGesture(viewport: Viewport): ComposedGesture {
     .runOnJS(true)
     .onChange(({ focalX, focalY, scaleChange }) => {
       beginDrag('pan', { x: focalX, y: focalY });
-      totalMagnification *= scaleChange;
+      state.totalMagnification *= scaleChange;
       viewport.rig.applyZoom(scaleChange);
     });
 
