@@ -53,3 +53,5 @@ func TestTruncatedFileIsCorrupt(t *testing.T) {
 
 	importertest.RequireFailure(t, failure.FileCorrupt, err)
 }
+
+func FuzzImport(f *testing.F) { importertest.FuzzImport(f, dae.Import, nil, panels) }

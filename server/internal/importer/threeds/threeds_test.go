@@ -36,3 +36,7 @@ func TestImport(t *testing.T) {
 		assert.True(t, model.UnitAssumed)
 	})
 }
+
+func FuzzImport(f *testing.F) {
+	importertest.FuzzImport(f, threeds.Import, nil, "MM\x16\x00\x00\x00==\x10\x00\x00\x00\x00\x40\x0A\x00\x00\x00A\x00\x00\x41")
+}
