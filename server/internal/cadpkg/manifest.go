@@ -86,13 +86,15 @@ type Sheet struct {
 	Name string `json:"name"`
 	// Path is the SVG entry. It is empty for a PDF page.
 	Path string `json:"path,omitempty"`
+	// SheetGeometry is nil for a PDF page.
+	*SheetGeometry
 }
 
 // Layer is a drawing layer.
 type Layer struct {
 	Name    string `json:"name"`
 	Visible bool   `json:"visible"`
-	// Color has the form #rrggbb.
+	// Color has the form #rrggbb. It is empty for the foreground colour.
 	Color string `json:"color,omitempty"`
 }
 

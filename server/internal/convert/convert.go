@@ -116,12 +116,12 @@ func (c *conversion) run(ctx context.Context) (Result, error) {
 		return Result{}, err
 	}
 	source.ReportProgress = c.progress.reportImportFraction
-	imported, err := detected.format.importScene(ctx, source)
+	imported, err := detected.format.importFile(ctx, source)
 	if err != nil {
 		return Result{}, err
 	}
 	c.progress.reportPercent(percentImported)
-	return c.packageScene(ctx, imported, detected.extension)
+	return c.packageDocument(ctx, imported, detected.extension)
 }
 
 // openRoot returns the file to import. For a ZIP bundle, it first replaces the upload with the extracted files.

@@ -24,7 +24,9 @@ type format struct {
 	probe importer.ProbeFunc
 	// listReferences is nil for a format that names no other model file.
 	listReferences importer.ReferencesFunc
+	// A format has either importScene or importDocument.
 	importScene    importer.SceneFunc
+	importDocument importer.DocumentFunc
 }
 
 // FormatInfo describes a registered format.

@@ -8,6 +8,7 @@ import (
 	"context"
 	"io"
 
+	"cutaway/server/internal/drawing"
 	"cutaway/server/internal/scene"
 	"cutaway/server/internal/subprocess"
 	"cutaway/server/internal/toolchain"
@@ -15,6 +16,17 @@ import (
 
 // SceneFunc reads a 3D format.
 type SceneFunc func(ctx context.Context, source Source) (*scene.Scene, error)
+
+// Document is the content of a file in a drawing format. Exactly one field is set.
+type Document struct {
+	Drawing *drawing.Drawing
+	// Scene is set for a file whose content is 3D surfaces.
+	Scene *scene.Scene
+	PDF   *drawing.PDF
+}
+
+// DocumentFunc reads a drawing format.
+type DocumentFunc func(ctx context.Context, source Source) (Document, error)
 
 // ProbeFunc reports whether content is certainly in the importer's format. It must be quick.
 type ProbeFunc func(content Content) bool

@@ -67,6 +67,17 @@ func (t Tools) AdapterPath(adapterName string) string {
 	return filepath.Join(t.AdaptersDirectory, "dist", adapterName+".js")
 }
 
+// ListCJKFontPaths returns the Chinese, Japanese and Korean fonts that are installed with the adapters.
+func (t Tools) ListCJKFontPaths() []string {
+	if t.AdaptersDirectory == "" {
+		return nil
+	}
+	return []string{
+		filepath.Join(t.AdaptersDirectory, "node_modules/@embedpdf/fonts-sc/fonts/NotoSansHans-Regular.otf"),
+		filepath.Join(t.AdaptersDirectory, "node_modules/@embedpdf/fonts-kr/fonts/NotoSansKR-Regular.otf"),
+	}
+}
+
 func findProgram(names ...string) string {
 	for _, name := range names {
 		if path, err := exec.LookPath(name); err == nil {
