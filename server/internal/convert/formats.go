@@ -5,6 +5,7 @@ import (
 	"cutaway/server/internal/importer/amf"
 	"cutaway/server/internal/importer/brep"
 	"cutaway/server/internal/importer/dae"
+	"cutaway/server/internal/importer/dxf"
 	"cutaway/server/internal/importer/fbx"
 	"cutaway/server/internal/importer/fcstd"
 	"cutaway/server/internal/importer/gltf"
@@ -13,6 +14,7 @@ import (
 	"cutaway/server/internal/importer/lwo"
 	"cutaway/server/internal/importer/obj"
 	"cutaway/server/internal/importer/off"
+	"cutaway/server/internal/importer/pdf"
 	"cutaway/server/internal/importer/ply"
 	"cutaway/server/internal/importer/rhino"
 	"cutaway/server/internal/importer/step"
@@ -28,6 +30,7 @@ import (
 // The headings under which the app lists the formats.
 const (
 	categoryExchange = "CAD exchange"
+	categoryDrawing  = "Drawings and documents"
 	categoryMesh     = "Meshes and scenes"
 	categoryBundle   = "Assemblies"
 )
@@ -64,6 +67,19 @@ var formats = []format{
 		name: "FreeCAD", category: categoryExchange, extensions: []string{"fcstd"}, dimension: cadpkg.Dimension3D,
 		requiredTools: []toolchain.Tool{toolchain.OCCTDraw},
 		probe:         fcstd.Probe, listReferences: fcstd.ListReferences, importScene: fcstd.Import,
+	},
+	{
+		name: "AutoCAD DWG", category: categoryDrawing, extensions: []string{"dwg", "dwt"}, dimension: cadpkg.Dimension2D,
+		requiredTools: []toolchain.Tool{toolchain.Node, toolchain.Adapters},
+		probe:         dxf.ProbeDWG, listReferences: dxf.ListReferences, importDocument: dxf.Import,
+	},
+	{
+		name: "AutoCAD DXF", category: categoryDrawing, extensions: []string{"dxf"}, dimension: cadpkg.Dimension2D,
+		probe: dxf.Probe, listReferences: dxf.ListReferences, importDocument: dxf.Import,
+	},
+	{
+		name: "PDF", category: categoryDrawing, extensions: []string{"pdf"}, dimension: cadpkg.Dimension2D,
+		requiredTools: []toolchain.Tool{toolchain.Node, toolchain.Adapters}, probe: pdf.Probe, importDocument: pdf.Import,
 	},
 	{
 		name: "glTF", category: categoryMesh, extensions: []string{"glb", "gltf"}, dimension: cadpkg.Dimension3D,

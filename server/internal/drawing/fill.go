@@ -92,3 +92,27 @@ func (r *ring) contains(point Point) bool {
 	}
 	return isInside
 }
+
+// JoinEdges returns the contour through edges, none of which is empty. Files do not keep the edges of a boundary in one
+// direction, so each is reversed where that continues the contour.
+func JoinEdges(edges []*Path) *Path {
+	getEnds := func(path *Path) (start, end Point) { return path.Points[0], path.Points[len(path.Points)-1] }
+	contour := &Path{}
+	for index, edge := range edges {
+		start, end := getEnds(edge)
+		isReversed := false
+		if len(contour.Points) > 0 {
+			_, current := getEnds(contour)
+			isReversed = end.Sub(current).Length() < start.Sub(current).Length()/2
+		} else if index+1 < len(edges) {
+			nextStart, nextEnd := getEnds(edges[index+1])
+			measureGap := func(point Point) float64 { return min(point.Sub(nextStart).Length(), point.Sub(nextEnd).Length()) }
+			isReversed = measureGap(start) < measureGap(end)/2
+		}
+		if isReversed {
+			edge = edge.Reverse()
+		}
+		contour.Connect(edge)
+	}
+	return contour
+}

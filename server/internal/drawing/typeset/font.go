@@ -34,6 +34,8 @@ type Font struct {
 	isNarrow         bool
 	// isStrokeFont is true for a CAD program's own fonts, whose CJK characters are only as tall as their capitals.
 	isStrokeFont bool
+	// isToleranceFont is true for the fonts whose lower-case letters are geometric tolerance symbols.
+	isToleranceFont bool
 }
 
 // MatchFont returns the substitute for a font's family name or file name. Drawings do not embed their fonts.
@@ -43,10 +45,11 @@ func MatchFont(name string) Font {
 		return slices.ContainsFunc(parts, func(part string) bool { return strings.Contains(name, part) })
 	}
 	font := Font{
-		IsBold:       containsAny("bold", "black", "bd.", "bi.", "ariblk", "arialnb"),
-		IsItalic:     containsAny("italic", "oblique", "bi.", "ariali", "timesi"),
-		isNarrow:     containsAny("narrow", "cond", "arialn", "isocp", "gbenor", "gbeitc", "tssd", "simsun", "simhei", "simfang", "宋"),
-		isStrokeFont: strings.HasSuffix(name, ".shx"),
+		IsBold:          containsAny("bold", "black", "bd.", "bi.", "ariblk", "arialnb"),
+		IsItalic:        containsAny("italic", "oblique", "bi.", "ariali", "timesi"),
+		isNarrow:        containsAny("narrow", "cond", "arialn", "isocp", "gbenor", "gbeitc", "tssd", "simsun", "simhei", "simfang", "宋"),
+		isStrokeFont:    strings.HasSuffix(name, ".shx"),
+		isToleranceFont: containsAny("gdt"),
 	}
 	switch {
 	case containsAny("cour", "consol", "monotxt", "monos", " mono"):

@@ -47,6 +47,9 @@ var symbols = map[rune]symbol{
 	'℄': {polylines: [][]float64{{0, .6, 0, -.6, .5, -.6}, {.3, .3, -.2, .3, -.35, .15, -.35, -.15, -.2, -.3, .3, -.3}}},
 }
 
+// toleranceFontLetters holds what "a" to "z" stand for in a tolerance font.
+var toleranceFontLetters = []rune("∠⟂⏥⌓◯⫽⌭↗⌯⌖⌒ⓁⓂ⌀□Ⓟ℄◎Ⓢ⌰⌴⌵↧►∠")
+
 // buildSymbol returns nil if character is not a drafting symbol.
 func buildSymbol(character rune) *glyph {
 	definition, found := symbols[character]

@@ -97,6 +97,9 @@ func (t *Typesetter) getGlyph(textFont Font, character rune) *glyph {
 }
 
 func (t *Typesetter) findGlyph(textFont Font, character rune) *glyph {
+	if textFont.isToleranceFont && character >= 'a' && character <= 'z' {
+		character = toleranceFontLetters[character-'a']
+	}
 	if substitute, found := substitutes[character]; found {
 		character = substitute
 	}
