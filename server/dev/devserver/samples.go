@@ -13,4 +13,6 @@ type sample struct {
 var samples = []sample{
 	{fileName: "gearbox.step", modelName: "Reduction gearbox"},
 	{fileName: "house.ifc", modelName: "Garden house"},
+	{fileName: "floor-plan.dxf", modelName: "Ground floor plan"},
+	{fileName: "drawing-set.pdf", modelName: "Planning set"},
 }
