@@ -33,3 +33,15 @@ export function emulatePinchWithWheel(element: HTMLElement): void {
     dispatchFingers('pointerup', ACTIVATION_RADIUS * magnification);
   });
 }
+
+/** Applies emulatePinchWithWheel to the app's own views that match selector, when the wheel first reaches each. */
+export function emulatePinchWithWheelOn(selector: string): void {
+  const preparedElements = new WeakSet<HTMLElement>();
+  function prepareTarget({ target }: Event): void {
+    if (target instanceof HTMLElement && target.matches(selector) && !preparedElements.has(target)) {
+      preparedElements.add(target);
+      emulatePinchWithWheel(target);
+    }
+  }
+  window.addEventListener('wheel', prepareTarget, { capture: true, passive: false });
+}

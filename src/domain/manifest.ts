@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { drawingSheetSchema, isDrawingSheet } from './drawing/sheet';
 
 export const MANIFEST_ENTRY = 'manifest.json';
 export const THUMBNAIL_ENTRY = 'thumbnail.png';
@@ -27,10 +28,7 @@ const layerSchema = z.object({
   color: z.optional(z.string().regex(/^#[0-9a-f]{6}$/i)),
 });
 
-const sheetSchema = z.object({
-  name: z.string(),
-  path: z.optional(z.string().regex(/^sheets\/[\w-]+\.svg$/)),
-});
+const pageSchema = z.object({ name: z.string() });
 
 const manifestSchema = z
   .object({
@@ -53,7 +51,7 @@ const manifestSchema = z
     levels: z.array(levelSchema).default([]),
     storeys: z.array(z.object({ name: z.string(), elevation: z.number() })).default([]),
     layers: z.array(layerSchema),
-    sheets: z.array(sheetSchema).default([]),
+    sheets: z.array(z.union([drawingSheetSchema, pageSchema])).default([]),
     documentPath: z.literal('document.pdf').optional(),
     warnings: z.array(z.object({ code: z.string(), detail: z.string() })).default([]),
   })
@@ -61,7 +59,7 @@ const manifestSchema = z
     ({ dimension, components, sheets, documentPath }) =>
       dimension === '3d'
         ? components.length > 0
-        : documentPath !== undefined || (sheets.length > 0 && sheets.every(sheet => sheet.path !== undefined)),
+        : documentPath !== undefined || (sheets.length > 0 && sheets.every(isDrawingSheet)),
     'the package has no content for its dimension',
   );
 
@@ -93,8 +91,8 @@ export function listRequiredEntries(manifest: Manifest): string[] {
   if (manifest.dimension === '3d') {
     return [...new Set([MANIFEST_ENTRY, GEOMETRY_ENTRY, ...manifest.levels.map(level => level.path)])];
   }
-  const paths = [manifest.documentPath, ...manifest.sheets.map(sheet => sheet.path)];
-  return [MANIFEST_ENTRY, ...paths.filter(path => path !== undefined)];
+  const tilePaths = manifest.sheets.filter(isDrawingSheet).flatMap(sheet => sheet.tiles.map(tile => tile.path));
+  return [MANIFEST_ENTRY, ...(manifest.documentPath ? [manifest.documentPath] : tilePaths)];
 }
 
 /** A plain loop, because a schema per component would dominate the time to the first frame without a JIT. */

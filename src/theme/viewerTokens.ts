@@ -1,3 +1,4 @@
+import { SheetPalette } from '@/domain/drawing/sheetStyle';
 import { type ColorScheme, FLOATING_SHADOW, palettes, type ThemeColors } from './tokens';
 
 /** Colours that lie on a model or stand for an axis are the same in both themes. */
@@ -29,6 +30,11 @@ export const canvasPalettes = {
   dark: createCanvasColors(palettes.dark),
   light: createCanvasColors(palettes.light),
 } satisfies Record<ColorScheme, object>;
+
+export const sheetPalettes: Record<ColorScheme, SheetPalette> = {
+  dark: new SheetPalette(palettes.dark.background, palettes.dark.text),
+  light: new SheetPalette(palettes.light.surface, palettes.light.text),
+};
 
 /** Returns the style of a surface that floats over the canvas. */
 export function createFloatingStyle(colors: ThemeColors, borderRadius: number) {

@@ -2,13 +2,14 @@ import Ajv from 'ajv';
 import fc from 'fast-check';
 import { InvalidPackageError, listRequiredEntries, parseManifest } from '@/domain/manifest';
 import schema from '../../../docs/manifest.schema.json';
+import { PLAN_MANIFEST } from '../support/drawingFixtures';
 import { createTableManifest, TABLE_MANIFEST } from '../support/viewerFixtures';
 
 const matchesSchema = new Ajv().compile(schema);
 const flatManifest = { ...TABLE_MANIFEST, dimension: '2d', components: [], levels: [] };
 const drawingManifest = {
   ...flatManifest,
-  sheets: [{ name: 'Model', path: 'sheets/0.svg' }],
+  sheets: [PLAN_MANIFEST.sheets[1]],
   layers: [{ name: 'Walls', visible: true, color: '#ff0000' }],
 };
 const documentManifest = { ...flatManifest, documentPath: 'document.pdf', sheets: [{ name: 'Page 1' }] };
@@ -40,7 +41,7 @@ function createComponents(...idPairs) {
 
 test.each([
   ['model', TABLE_MANIFEST, ['manifest.json', 'geometry.glb', 'levels/1.glb']],
-  ['drawing', drawingManifest, ['manifest.json', 'sheets/0.svg']],
+  ['drawing', drawingManifest, ['manifest.json', 'sheets/1.svg']],
   ['PDF', documentManifest, ['manifest.json', 'document.pdf']],
 ])('a %s manifest names its required entries', (_kind, manifest, expected) => {
   expect(listRequiredEntries(parseManifest(JSON.stringify(manifest)))).toEqual(expected);
@@ -71,7 +72,10 @@ test.each([
   ['a component that is its own parent', { components: createComponents(['a', 'a']) }],
   ['a repeated component ID', { components: createComponents(['a', null], ['a', null]) }],
   ['a subtree that is not contiguous', { components: createComponents(['a', null], ['b', null], ['c', 'a']) }],
-  ['an escaping sheet path', { ...drawingManifest, sheets: [{ name: 'Model', path: 'sheets/../../a.svg' }] }],
+  [
+    'an escaping sheet path',
+    { ...drawingManifest, sheets: [{ ...PLAN_MANIFEST.sheets[0], path: 'sheets/../../a.svg' }] },
+  ],
 ])('a manifest with %s is refused', (_fault, changes) => {
   expect(() => createTableManifest(changes)).toThrow(InvalidPackageError);
 });

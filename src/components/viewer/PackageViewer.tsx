@@ -2,6 +2,8 @@ import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { InvalidPackageError } from '@/domain/manifest';
 import { ModelTooLargeError } from '@/domain/viewer/levelOfDetail';
 import { useOpenedPackage } from '@/hooks/viewer/useOpenedPackage';
+import { DocumentViewer } from './document/DocumentViewer';
+import { DrawingViewer } from './drawing/DrawingViewer';
 import { ModelViewer } from './model/ModelViewer';
 import type { PackageViewerProps } from './types';
 import { ViewerError } from './ViewerError';
@@ -32,7 +34,12 @@ function PackageContent(props: PackageViewerProps) {
   if (opened.manifest.dimension === '3d') {
     return <ModelViewer {...contentProps} />;
   }
-  throw new InvalidPackageError(`no viewer is registered for dimension ${opened.manifest.dimension}`);
+  const { documentPath } = opened.manifest;
+  return documentPath ? (
+    <DocumentViewer {...contentProps} documentPath={documentPath} />
+  ) : (
+    <DrawingViewer {...contentProps} />
+  );
 }
 
 function describeFailure(error: unknown, onRetry: () => void) {

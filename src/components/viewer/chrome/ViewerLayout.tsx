@@ -25,7 +25,7 @@ interface ViewerLayoutProps {
   /** A ViewerPanel. In portrait it takes the place of the toolbar. */
   panel?: ReactNode;
   /** Reports the stage: the part of the screen that no bar, card or panel covers. */
-  onLayout: (screen: Size, stage: Rectangle) => void;
+  onLayout?: (screen: Size, stage: Rectangle) => void;
 }
 
 /** Arranges a viewer's floating controls for a phone in either orientation, or for a tablet. */
@@ -52,7 +52,7 @@ export function ViewerLayout({
     const screen = screenRef.current;
     if (screen && rootRef.current) {
       stageRef.current?.measureLayout(rootRef.current, (x, y, width, height) =>
-        onLayout(screen, { x, y, width: Math.max(width, MIN_STAGE_SIDE), height: Math.max(height, MIN_STAGE_SIDE) }),
+        onLayout?.(screen, { x, y, width: Math.max(width, MIN_STAGE_SIDE), height: Math.max(height, MIN_STAGE_SIDE) }),
       );
     }
   }

@@ -14,6 +14,7 @@ export interface ToolbarItem {
   icon: LucideIcon;
   /** Undefined for an item that acts at once instead of opening a tool. */
   isActive?: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -21,13 +22,14 @@ export interface ToolbarItem {
 export function ViewerToolbar({ items }: { items: ToolbarItem[] }) {
   const styles = useStyles();
   const mode = useViewerLayoutMode();
-  const buttons = items.map(({ label, icon, isActive, onPress }) => (
+  const buttons = items.map(({ label, icon, isActive, isDisabled, onPress }) => (
     <Touchable
       key={label}
       aria-label={label}
       aria-expanded={isActive}
+      disabled={isDisabled}
       onPress={onPress}
-      style={[styles.item, styles[mode], isActive && styles.activeItem]}
+      style={[styles.item, styles[mode], isActive && styles.activeItem, isDisabled && styles.disabledItem]}
     >
       <Icon icon={icon} size={mode === 'landscape' ? 20 : 22} color={isActive ? 'accent' : 'text'} />
       <Text
@@ -65,5 +67,6 @@ const useStyles = createThemedStyles(colors => ({
   portrait: { flexShrink: 1, width: 68 },
   landscape: { height: 47, gap: 1 },
   tablet: { height: 62 },
+  disabledItem: { opacity: 0.35 },
   activeItem: { backgroundColor: applyAlpha(colors.accent, 0.12) },
 }));
