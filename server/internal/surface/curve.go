@@ -3,7 +3,6 @@ package surface
 import (
 	"fmt"
 	"math"
-	"slices"
 	"sort"
 
 	"cutaway/server/internal/geom"

@@ -3,7 +3,6 @@ package surface
 import (
 	"errors"
 	"fmt"
-	"math"
 	"slices"
 
 	"cutaway/server/internal/geom"
