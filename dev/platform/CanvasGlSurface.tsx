@@ -19,7 +19,12 @@ export function CanvasGlSurface({ width, height, onContextCreate }: GlSurfacePro
     const replaceCanvas = () => setLossCount(lossCount + 1);
     canvas.addEventListener('webglcontextlost', replaceCanvas);
     emulatePinchWithWheel(canvas);
-    reportContext({ gl: restrictToExpoGl(gl), flushCommands: () => gl.flush(), presentFrame: () => gl.flush() });
+    reportContext({
+      gl: restrictToExpoGl(gl),
+      flushCommands: () => gl.flush(),
+      presentFrame: () => gl.flush(),
+      captureFrame: async () => canvas.toDataURL(),
+    });
     return () => canvas.removeEventListener('webglcontextlost', replaceCanvas);
   }, [lossCount]);
 

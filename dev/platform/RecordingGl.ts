@@ -65,6 +65,7 @@ export class RecordingGl {
       gl: gl as unknown as WebGL2RenderingContext,
       flushCommands: () => {},
       presentFrame: () => void this.frameCount++,
+      captureFrame: async () => 'data:image/png;base64,',
     };
   }
 

@@ -1,18 +1,10 @@
-import { expect, type Page, test } from '@playwright/test';
-import path from 'node:path';
-import { getButton, launchWithModel, openViewer } from '../support/app';
-import { SAMPLES_DIRECTORY } from '../support/settings';
-import { chooseMenuItem, chooseOption } from '../support/viewer';
+import { test } from '@playwright/test';
+import { getButton } from '../support/app';
+import { chooseMenuItem, chooseOption, openSample } from '../support/viewer';
 import { capturePicture } from '../support/viewerPicture';
 import { captureScreen } from './capture';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
-async function openSample(page: Page, fileName: string): Promise<void> {
-  const { model } = await launchWithModel(page, path.join(SAMPLES_DIRECTORY, fileName));
-  await openViewer(page, model.name);
-  await expect(getButton(page, 'Home')).toBeVisible();
-}
 
 test('viewer: explode', async ({ page }) => {
   await openSample(page, 'gearbox.step');

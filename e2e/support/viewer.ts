@@ -1,7 +1,9 @@
 // Operates the 3D viewer by touch.
 import { expect, type Page } from '@playwright/test';
+import path from 'node:path';
 import type { ModelNode } from '../../dev/models/encodeGlb';
 import { getButton, launchWithModel, openViewer } from './app';
+import { SAMPLES_DIRECTORY } from './settings';
 import { createModelFile } from './viewerModels';
 
 const DRAG_STEP_COUNT = 20;
@@ -15,6 +17,12 @@ export interface Point {
 export async function openModel(page: Page, parts: ModelNode[]): Promise<void> {
   await launchWithModel(page, createModelFile(parts));
   await openViewer(page, 'Model');
+  await expect(getButton(page, 'Home')).toBeVisible();
+}
+
+export async function openSample(page: Page, fileName: string): Promise<void> {
+  const { model } = await launchWithModel(page, path.join(SAMPLES_DIRECTORY, fileName));
+  await openViewer(page, model.name);
   await expect(getButton(page, 'Home')).toBeVisible();
 }
 

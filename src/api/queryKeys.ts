@@ -7,4 +7,6 @@ export const queryKeys = {
   job: (modelId: string) => ['job', modelId],
   thumbnail: (modelId: string, isOffline: boolean) => ['thumbnail', modelId, isOffline],
   packageDirectory: (modelId: string) => ['packageDirectory', modelId],
+  savedViews: (modelId: string) => ['savedViews', modelId],
+  componentProperties: (packageId: string, componentIndex: number) => ['properties', packageId, componentIndex],
 } as const;

@@ -44,8 +44,8 @@ export function calculateRequiredBytes(processedSizeBytes: number, unpackedSizeB
 }
 
 /** Returns a file name that iOS, Android and Windows all accept. */
-export function createPackageFileName(modelName: string): string {
+export function createSharedFileName(modelName: string, extension: string = PACKAGE_EXTENSION): string {
   const sanitizedName = modelName.replace(/[\p{Cc}\s/\\:*?"<>|#%]+/gu, ' ').replace(/^[\s.]+/, '');
   const baseName = [...sanitizedName].slice(0, MAX_FILE_NAME_LENGTH).join('').trim();
-  return `${baseName || 'Model'}.${PACKAGE_EXTENSION}`;
+  return `${baseName || 'Model'}.${extension}`;
 }

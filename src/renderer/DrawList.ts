@@ -21,7 +21,16 @@ const INSTANCE_ATTRIBUTES = [
   { location: ATTRIBUTES.instanceComponent, size: 1 },
 ];
 
-export type DrawGroup = 'surfaces' | 'opaque' | 'transparent' | 'closed' | 'edges';
+const DRAW_MODES = {
+  surfaces: GL.TRIANGLES,
+  opaque: GL.TRIANGLES,
+  transparent: GL.TRIANGLES,
+  closed: GL.TRIANGLES,
+  edges: GL.LINES,
+  edgeVertices: GL.POINTS,
+};
+
+export type DrawGroup = keyof typeof DRAW_MODES;
 
 interface DrawCommand {
   vertexArray: object;
@@ -42,6 +51,7 @@ export class DrawList {
     transparent: [],
     closed: [],
     edges: [],
+    edgeVertices: [],
   };
 
   constructor(private readonly gl: GlContext) {}
@@ -65,7 +75,9 @@ export class DrawList {
       groups.closed.push(triangles);
     }
     if (edgeIndexCount > 0) {
-      groups.edges.push({ vertexArray, indexCount: edgeIndexCount, indexByteOffset: 2 * indexCount, instanceCount });
+      const edges = { vertexArray, indexCount: edgeIndexCount, indexByteOffset: 2 * indexCount, instanceCount };
+      groups.edges.push(edges);
+      groups.edgeVertices.push(edges);
     }
   }
 
@@ -76,7 +88,7 @@ export class DrawList {
   /** Draws with the program and state that are currently bound. */
   drawGroup(group: DrawGroup): void {
     const { gl } = this;
-    const mode = group === 'edges' ? GL.LINES : GL.TRIANGLES;
+    const mode = DRAW_MODES[group];
     for (const command of this.groups[group]) {
       gl.bindVertexArray(command.vertexArray);
       gl.drawElementsInstanced(

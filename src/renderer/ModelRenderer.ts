@@ -1,4 +1,6 @@
 import { DepthTexture, NearestFilter, type WebGLRenderer, WebGLRenderTarget } from 'three';
+import { type Magnifier, MAGNIFIER_RADIUS } from '@/domain/review/magnifier';
+import type { MeasurePoint } from '@/domain/review/measurement';
 import type { Camera, Point, Size } from '@/domain/viewer/camera';
 import type { Scene } from '@/domain/viewer/scene';
 import { CutPass } from './CutPass';
@@ -6,6 +8,7 @@ import type { GlSurfaceHandle } from './glContext';
 import type { GpuModel } from './GpuModel';
 import { PassRunner } from './PassRunner';
 import { PickPass, type PickResult } from './PickPass';
+import { SnapPass } from './SnapPass';
 import { type CanvasColors, setCameraUniforms, setColorUniforms } from './uniforms';
 
 /** Subpixel offsets in sixteenths of a pixel: the standard pattern of 8x multisampling. */
@@ -20,9 +23,13 @@ const OCCLUSION_STRENGTH = 0.85;
 
 /** Draws frames of one model into one GL context. */
 export class ModelRenderer {
+  /** Shown in each presented frame. */
+  magnifier: Magnifier | null = null;
+
   private readonly passes: PassRunner;
   private readonly cutPass: CutPass;
   private readonly pickPass: PickPass;
+  private readonly snapPass: SnapPass;
   /** Android's default framebuffer has only 16 bits of depth. This target has 24. */
   private readonly sceneTarget = new WebGLRenderTarget(1, 1, {
     depthTexture: new DepthTexture(1, 1),
@@ -38,6 +45,7 @@ export class ModelRenderer {
     this.passes = new PassRunner(renderer, model);
     this.cutPass = new CutPass(this.passes);
     this.pickPass = new PickPass(this.passes);
+    this.snapPass = new SnapPass(this.passes);
     const { uniforms } = this.passes;
     uniforms.sceneColor.value = this.sceneTarget.texture;
     uniforms.sceneDepth.value = this.sceneTarget.depthTexture;
@@ -49,7 +57,7 @@ export class ModelRenderer {
    * each frame is averaged with those before it.
    */
   renderFrame(scene: Scene, camera: Camera, colors: CanvasColors, restSampleIndex: number | null): void {
-    const { passes, renderer } = this;
+    const { passes } = this;
     // Presenting only queues a frame. Waiting for the previous one keeps the picture from lagging behind the fingers.
     this.surface.flushCommands();
     const pixelsPerPoint = this.resizeTargets(camera.screen);
@@ -60,9 +68,20 @@ export class ModelRenderer {
 
     this.drawScene(scene, camera);
     this.accumulateSample(scene, restSampleIndex ?? 0);
-    renderer.setRenderTarget(null);
-    passes.drawQuad('present');
+    this.presentPicture(camera.screen);
+  }
+
+  /** Presents the picture of the last frame, without drawing the model again. */
+  presentPicture(screen: Size): void {
+    this.drawPicture(screen);
     this.surface.presentFrame();
+  }
+
+  /** Returns the picture of the last frame as a PNG data URI. */
+  capturePicture(screen: Size): Promise<string> {
+    // Android discards the content of the default framebuffer when it presents it.
+    this.drawPicture(screen);
+    return this.surface.captureFrame();
   }
 
   /** isMoving selects the level of detail, as in a frame. */
@@ -71,9 +90,15 @@ export class ModelRenderer {
     return this.pickPass.pickSurface(scene, camera, point);
   }
 
+  /** Always uses the finest level that is loaded. */
+  snapPoint(scene: Scene, camera: Camera, point: Point): MeasurePoint | null {
+    this.passes.setScene(scene, false);
+    return this.snapPass.snapPoint(scene, camera, point);
+  }
+
   dispose(): void {
     this.passes.dispose();
-    [...this.listScreenTargets(), this.pickPass.target].forEach(target => target.dispose());
+    [...this.listScreenTargets(), this.pickPass.target, this.snapPass.target].forEach(target => target.dispose());
   }
 
   private listScreenTargets(): WebGLRenderTarget[] {
@@ -113,6 +138,20 @@ export class ModelRenderer {
       passes.drawModel('occludedSelection', 'surfaces', 'selected');
     }
     this.cutPass.drawOutline(scene);
+  }
+
+  private drawPicture(screen: Size): void {
+    const pixelsPerPoint = this.resizeTargets(screen);
+    const { magnifierCircle, magnifierSource } = this.passes.uniforms;
+    if (this.magnifier) {
+      const { center, source } = this.magnifier;
+      magnifierCircle.value.set(center.x, screen.height - center.y, MAGNIFIER_RADIUS).multiplyScalar(pixelsPerPoint);
+      magnifierSource.value.set(source.x, screen.height - source.y).multiplyScalar(pixelsPerPoint);
+    } else {
+      magnifierCircle.value.setZ(0);
+    }
+    this.renderer.setRenderTarget(null);
+    this.passes.drawQuad('present');
   }
 
   private accumulateSample(scene: Scene, sampleIndex: number): void {

@@ -78,7 +78,7 @@ export class PickPass {
 }
 
 /** A back face is seen through a cap: returns where sightLine enters the uncut region, or else its end. */
-function findCapPosition({ space, cutPlanes }: Scene, sightLine: Line3): Vector3 {
+export function findCapPosition({ space, cutPlanes }: Scene, sightLine: Line3): Vector3 {
   const crossings = cutPlanes
     .map(cutPlane => toClippingPlane(space, cutPlane).intersectLine(sightLine, new Vector3()))
     .filter(crossing => crossing !== null)

@@ -1,3 +1,5 @@
+import type { Magnifier } from '@/domain/review/magnifier';
+import type { MeasurePoint } from '@/domain/review/measurement';
 import { type Camera, type Point, unprojectPoint } from '@/domain/viewer/camera';
 import { CameraRig, type DragKind } from '@/domain/viewer/CameraRig';
 import type { Scene } from '@/domain/viewer/scene';
@@ -18,12 +20,16 @@ export interface ViewportOutput {
   onFirstFrame?: () => void;
 }
 
+/** Advances by seconds, and returns whether it continues. */
+export type SceneAnimation = (seconds: number) => boolean;
+
 /** Decides when and what to draw. It outlives a GL context, so the camera survives the loss of one. */
 export class Viewport {
   readonly rig: CameraRig;
 
   private output: ViewportOutput | null = null;
   private readonly cameraListeners = new Set<(camera: Camera) => void>();
+  private sceneAnimation: SceneAnimation | null = null;
   private hasChanged = true;
   private isIdle = true;
   private isDragging = false;
@@ -45,6 +51,7 @@ export class Viewport {
   attachOutput(output: ViewportOutput): () => void {
     this.output = output;
     this.isIdle = true;
+    output.renderer.magnifier = null;
     const unsubscribe = this.subscribeToCamera(() => {
       unsubscribe();
       output.onFirstFrame?.();
@@ -83,6 +90,32 @@ export class Viewport {
     return this.output?.renderer.pickSurface(this.scene, this.rig.camera, point, this.isDragging) ?? null;
   }
 
+  snapPoint(point: Point): MeasurePoint | null {
+    return this.output?.renderer.snapPoint(this.scene, this.rig.camera, point) ?? null;
+  }
+
+  showMagnifier(magnifier: Magnifier | null): void {
+    const renderer = this.output?.renderer;
+    if (renderer && renderer.magnifier !== magnifier) {
+      renderer.magnifier = magnifier;
+      renderer.presentPicture(this.rig.camera.screen);
+    }
+  }
+
+  /** Returns the current picture as a PNG data URI. */
+  async capturePicture(): Promise<string> {
+    if (!this.output) {
+      throw new Error('viewport has no output to capture');
+    }
+    return this.output.renderer.capturePicture(this.rig.camera.screen);
+  }
+
+  /** Runs animation before each frame, in place of the previous one. */
+  animateScene(animation: SceneAnimation): void {
+    this.sceneAnimation = animation;
+    this.invalidate();
+  }
+
   /** Anchors a gesture on the surface at point. Off the model, an orbit turns about the middle of the stage. */
   beginDrag(kind: DragKind, point: Point): void {
     this.isDragging = true;
@@ -108,6 +141,9 @@ export class Viewport {
     const { renderer } = this.output;
     const { camera } = this.rig;
     const seconds = this.isIdle ? NOMINAL_FRAME_SECONDS : Math.min(elapsedSeconds, MAX_FRAME_SECONDS);
+    if (!this.sceneAnimation?.(seconds)) {
+      this.sceneAnimation = null;
+    }
     if (this.rig.advance(seconds) || this.hasChanged) {
       this.hasChanged = false;
       this.secondsSinceChange = 0;

@@ -27,9 +27,12 @@ export interface GlSurfaceHandle {
   flushCommands(): void;
   /** Shows the default framebuffer. */
   presentFrame(): void;
+  /** Returns the default framebuffer as a PNG data URI. */
+  captureFrame(): Promise<string>;
 }
 
 export const GL = {
+  POINTS: 0x0000,
   LINES: 0x0001,
   TRIANGLES: 0x0004,
   BYTE: 0x1400,

@@ -21,6 +21,7 @@ import {
   SURFACE_FRAGMENT_SHADER,
 } from './shaders/model';
 import { DEPTH_EFFECTS_FRAGMENT_SHADER, PRESENT_FRAGMENT_SHADER, SCREEN_VERTEX_SHADER } from './shaders/screen';
+import { SNAP_FRAGMENT_SHADER } from './shaders/snap';
 import type { Uniforms } from './uniforms';
 
 const BLENDED = { blending: CustomBlending, blendSrc: OneFactor, blendDst: OneMinusSrcAlphaFactor, depthWrite: false };
@@ -55,6 +56,7 @@ export function createModelMaterials(uniforms: Uniforms, isClipped: boolean) {
     }),
     capCount: create(CAP_COUNT_FRAGMENT_SHADER, { ...BLENDED, blendDst: OneFactor, defines: { CAP_COUNT: true } }),
     pick: create(PICK_FRAGMENT_SHADER),
+    snap: create(SNAP_FRAGMENT_SHADER, { defines: { SNAP: true } }),
   };
 }
 

@@ -47,6 +47,7 @@ export function createUniforms() {
     assemblyCenter: new Uniform(new Vector3()),
     explodeFactor: new Uniform(0),
     selectionFilter: new Uniform(0),
+    snapFeature: new Uniform(0),
 
     /** A point is removed where its distance from any plane is negative. */
     clippingPlanes: new Uniform([new Vector4(), new Vector4(), new Vector4()]),
@@ -61,6 +62,9 @@ export function createUniforms() {
     silhouetteStrength: new Uniform(0),
     occlusionStrength: new Uniform(0),
     noiseSeed: new Uniform(0),
+    /** The centre and radius in pixels. A radius of 0 hides the magnifier. */
+    magnifierCircle: new Uniform(new Vector3()),
+    magnifierSource: new Uniform(new Vector2()),
 
     canvasTopColor: new Uniform(new Color()),
     canvasBottomColor: new Uniform(new Color()),

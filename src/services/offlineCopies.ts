@@ -2,6 +2,7 @@ import type { FileService, StoragePath } from '@/platform/types';
 import { removeQueuedActions } from '@/store/actionQueueStore';
 import { addDeviceModel, listDeviceModels, removeDeviceModel, type DeviceModel } from '@/store/deviceIndexStore';
 import { abortDownload } from '@/store/transferStore';
+import { removeSavedViews } from '@/store/savedViewStore';
 import { removeViewerState } from '@/store/viewerStateStore';
 import { createKeyedMutex } from '@/utils/mutex';
 import {
@@ -60,6 +61,7 @@ export async function removeModelData(files: FileService, model: ModelKey): Prom
   await files.removePath(getThumbnailPath(model));
   await files.removePath(`${getShareDirectory(model.ownerId)}/${model.id}`);
   await removeViewerState(model.id);
+  await removeSavedViews(model.id);
 }
 
 /** Removes a download, which keeps its viewer state, or deletes an import, which has no other copy. */
@@ -82,7 +84,7 @@ export async function removeUserModels(files: FileService, userId: string): Prom
 export async function removeUserData(files: FileService, userId: string, modelIds: string[]): Promise<void> {
   await removeUserModels(files, userId);
   await removeQueuedActions(queued => queued.userId === userId);
-  await Promise.all(modelIds.map(modelId => removeViewerState(modelId)));
+  await Promise.all(modelIds.flatMap(modelId => [removeViewerState(modelId), removeSavedViews(modelId)]));
   await Promise.all(STORAGE_ROOTS.map(root => files.removePath(getUserDirectory(root, userId))));
 }
 

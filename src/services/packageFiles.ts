@@ -7,11 +7,13 @@ import {
 } from '@/domain/manifest';
 import { validateArchiveEntries } from '@/domain/packageArchive';
 import type { PackageSource } from '@/domain/packageSource';
+import { parseSavedViews, SAVED_VIEWS_ENTRY, type SavedView } from '@/domain/review/savedViews';
 import type { FileService, PlatformServices, StoragePath } from '@/platform/types';
 import { assertFreeSpace } from './storage';
 
 export function createPackageSource(files: FileService, directory: StoragePath): PackageSource {
   return {
+    hasEntry: entryName => files.exists(`${directory}/${entryName}`),
     readText: entryName => files.readText(`${directory}/${entryName}`),
     readBytes: (entryName, byteOffset, byteLength) =>
       files.readBytes(`${directory}/${entryName}`, byteOffset, byteLength),
@@ -39,4 +41,10 @@ export async function extractPackage(
   await assertFreeSpace(files, unpackedSizeBytes);
   await zip.extractArchive(archive, outputDirectory);
   return { manifest: await validatePackage(files, outputDirectory), unpackedSizeBytes };
+}
+
+/** Returns the views that the sender of an extracted package had saved. */
+export async function readSavedViews(files: FileService, directory: StoragePath): Promise<SavedView[]> {
+  const path: StoragePath = `${directory}/${SAVED_VIEWS_ENTRY}`;
+  return (await files.exists(path)) ? parseSavedViews(await files.readText(path)) : [];
 }

@@ -1,16 +1,18 @@
 import { nanoid } from 'nanoid/non-secure';
 import { MAX_MODEL_NAME_LENGTH } from '@/domain/formInputs';
 import type { Manifest } from '@/domain/manifest';
+import { mergeSavedViews } from '@/domain/review/savedViews';
 import type { DirectoryEntry, FileService, IncomingFile, StoragePath } from '@/platform/types';
 import { useActionQueueStore } from '@/store/actionQueueStore';
 import { listDeviceModels, type DeviceModel } from '@/store/deviceIndexStore';
 import { setHasPendingFiles, setImportFailure } from '@/store/incomingFileStore';
+import { updateSavedViews } from '@/store/savedViewStore';
 import { createKeyedMutex } from '@/utils/mutex';
 import type { ServiceContext } from './context';
 import { mergeLibrary, type LibraryModel } from './library';
 import { getCachedModels } from './modelCache';
 import { saveOfflineCopy, withModelLock } from './offlineCopies';
-import { extractPackage } from './packageFiles';
+import { extractPackage, readSavedViews } from './packageFiles';
 import { INCOMING_DIRECTORY, withTemporaryDirectory } from './storage';
 
 /** These bound what a received file adds to the device index. The viewer reads all warnings from the manifest. */
@@ -74,7 +76,11 @@ function importPackage(context: ServiceContext, entry: DirectoryEntry): Promise<
     const outputDirectory: StoragePath = `${directory}/extracted`;
     const { manifest, unpackedSizeBytes } = await extractPackage(context.platform, archive, outputDirectory);
     const existing = findModelOfPackage(context, manifest.packageId);
+    const receivedViews = await readSavedViews(files, outputDirectory);
+    const addReceivedViews = (modelId: string) =>
+      updateSavedViews(modelId, views => mergeSavedViews(views, receivedViews));
     if (existing?.offline) {
+      await addReceivedViews(existing.id);
       return { modelId: existing.id, isDuplicate: true };
     }
 
@@ -92,6 +98,7 @@ function importPackage(context: ServiceContext, entry: DirectoryEntry): Promise<
       createdAt: existing?.createdAt ?? new Date().toISOString(),
     };
     await withModelLock(model.id, () => saveOfflineCopy(files, model, outputDirectory));
+    await addReceivedViews(model.id);
     return { modelId: model.id, isDuplicate: existing !== undefined };
   });
 }

@@ -9,6 +9,9 @@ const PERSISTED_QUERY_KEYS = [queryKeys.models, queryKeys.account, queryKeys.cre
 /** Changing this discards persisted queries. Change it when a persisted response gains a required field. */
 const QUERY_CACHE_VERSION = '1';
 
+/** For a query that reads the device's storage: it runs offline, and is read again on each mount. */
+export const DEVICE_QUERY_OPTIONS = { networkMode: 'always', gcTime: 0, retry: false } as const;
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {

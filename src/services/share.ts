@@ -1,6 +1,8 @@
 import { MANIFEST_ENTRY } from '@/domain/manifest';
-import { createPackageFileName, PACKAGE_MIME_TYPE } from '@/domain/packageArchive';
-import type { FileService, StoragePath } from '@/platform/types';
+import { createSharedFileName, PACKAGE_MIME_TYPE } from '@/domain/packageArchive';
+import { SAVED_VIEWS_ENTRY, serializeSavedViews } from '@/domain/review/savedViews';
+import type { CapturableView, FileService, PlatformServices, StoragePath } from '@/platform/types';
+import { loadSavedViews } from '@/store/savedViewStore';
 import { readManifestOverrides } from '@/store/viewerStateStore';
 import type { ServiceContext } from './context';
 import { ensurePackage } from './download';
@@ -16,17 +18,20 @@ async function createSharedEntries(
   // Parsed without the schema, so that fields written by a later release are passed on.
   const manifest: object = JSON.parse(await files.readText(`${packageDirectory}/${MANIFEST_ENTRY}`));
   const overrides = await readManifestOverrides(model.id);
-  return { [MANIFEST_ENTRY]: JSON.stringify({ ...manifest, ...overrides, name: model.name }) };
+  return {
+    [MANIFEST_ENTRY]: JSON.stringify({ ...manifest, ...overrides, name: model.name }),
+    [SAVED_VIEWS_ENTRY]: serializeSavedViews(await loadSavedViews(model.id)),
+  };
 }
 
-/** Builds a package with the model's current name and corrections, and opens the share sheet for it. */
+/** Builds a package with the model's current name, corrections and saved views, and opens the share sheet for it. */
 export async function shareModel(context: ServiceContext, model: LibraryModel): Promise<void> {
   const { files, zip } = context.platform;
   const packageDirectory = await ensurePackage(context, model);
 
   // The receiving app may read the file after the share sheet has closed, so it is kept until the next share.
   const shareDirectory = getShareDirectory(model.ownerId);
-  const archive: StoragePath = `${shareDirectory}/${model.id}/${createPackageFileName(model.name)}`;
+  const archive: StoragePath = `${shareDirectory}/${model.id}/${createSharedFileName(model.name)}`;
   await files.removePath(shareDirectory);
   await assertFreeSpace(files, (model.unpackedSizeBytes ?? 0) + (model.processedSizeBytes ?? 0));
 
@@ -39,4 +44,16 @@ export async function shareModel(context: ServiceContext, model: LibraryModel): 
     await zip.createArchive(directory, archive);
   });
   await context.platform.shareFile(archive, PACKAGE_MIME_TYPE);
+}
+
+/** Opens the share sheet for a PNG picture of `view`, named after `model`. */
+export async function shareSnapshot(
+  platform: PlatformServices,
+  model: LibraryModel,
+  view: CapturableView,
+): Promise<void> {
+  const path: StoragePath = `${getShareDirectory(model.ownerId)}/${model.id}/${createSharedFileName(model.name, 'png')}`;
+  await platform.files.removePath(path);
+  await platform.captureView(view, path);
+  await platform.shareFile(path, 'image/png');
 }

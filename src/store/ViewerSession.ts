@@ -1,11 +1,14 @@
-import type { Vector3 } from 'three';
+import { MathUtils, type Vector3 } from 'three';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Manifest, UpAxis } from '@/domain/manifest';
+import { createViewPose, getImmediateChanges, interpolateViewState } from '@/domain/review/modelView';
+import type { ModelView } from '@/domain/review/savedViews';
 import { getBasis, getEye, type Point } from '@/domain/viewer/camera';
 import { addCutPlane, createCutPlane, type CutAxis } from '@/domain/viewer/cutPlanes';
 import { isTooSmallToWalk } from '@/domain/viewer/firstPerson';
 import { STANDARD_VIEWS, type StandardView } from '@/domain/viewer/orbit';
 import { createScene, getComponentBoxes, type Scene, updateScene } from '@/domain/viewer/scene';
+import { Transition } from '@/domain/viewer/Transition';
 import {
   createSessionState,
   type CutPlane,
@@ -17,16 +20,23 @@ import {
 import { isolateSubtree, setSubtreeHidden } from '@/domain/viewer/visibility';
 import type { CanvasColors } from '@/renderer/uniforms';
 import { Viewport } from '@/renderer/Viewport';
+import { MeasureSession } from './MeasureSession';
+import { createModelMeasureTarget } from './modelMeasureTarget';
+
+const SAVED_VIEW_MOVE_SECONDS = 1;
 
 /** One open 3D model: its state, its viewport, and the commands that the viewer's controls call. */
 export class ViewerSession {
   readonly store: StoreApi<Scene>;
   readonly viewport: Viewport;
+  readonly measureSession: MeasureSession;
 
   constructor(manifest: Manifest, state: ViewerState, colors: CanvasColors) {
     this.store = createStore(() => createScene(manifest, createSessionState(state)));
     this.viewport = new Viewport(this.scene, colors);
     this.store.subscribe(scene => this.viewport.setScene(scene));
+    this.measureSession = new MeasureSession(createModelMeasureTarget(this.viewport, this.store.getState));
+    this.measureSession.store.subscribe(({ cursor }) => this.viewport.showMagnifier(cursor?.magnifier ?? null));
   }
 
   get scene(): Scene {
@@ -70,6 +80,19 @@ export class ViewerSession {
     const { activeTool } = this.scene;
     this.updateState({ mode: 'orbit', activeTool: activeTool === 'walk' ? null : activeTool });
     this.viewport.rig.showOverview(STANDARD_VIEWS[view]);
+  }
+
+  /** Moves the camera, the explode distance and the cut planes to view together. */
+  showSavedView(view: ModelView): void {
+    const { rig } = this.viewport;
+    this.updateState(getImmediateChanges(this.scene, view));
+    const start = this.scene;
+    rig.showPose(createViewPose(start.space, rig.settledCamera, view), SAVED_VIEW_MOVE_SECONDS);
+    const progress = new Transition(0, 1, rig.getDuration(SAVED_VIEW_MOVE_SECONDS), MathUtils.lerp);
+    this.viewport.animateScene(seconds => {
+      this.updateState(interpolateViewState(start.space, start, view, progress.advance(seconds)));
+      return !progress.isFinished;
+    });
   }
 
   /** Selects the part at point, or clears the selection where there is none. Returns whether there is one. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { InvalidPackageError } from '@/domain/manifest';
-import { calculateRequiredBytes, createPackageFileName, validateArchiveEntries } from '@/domain/packageArchive';
+import { calculateRequiredBytes, createSharedFileName, validateArchiveEntries } from '@/domain/packageArchive';
 
 const MANIFEST = { path: 'manifest.json', sizeBytes: 100 };
 
@@ -32,13 +32,13 @@ test.each([
   ['../Valve 1/2": rev?', 'Valve 1 2 rev.cadpkg'],
   ['???', 'Model.cadpkg'],
 ])('model "%s" is shared as "%s"', (modelName, expected) => {
-  expect(createPackageFileName(modelName)).toBe(expected);
+  expect(createSharedFileName(modelName)).toBe(expected);
 });
 
 test('any model name gives one visible path segment of at most 255 bytes', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary', maxLength: 120, size: 'max' }), modelName => {
-      const fileName = createPackageFileName(modelName);
+      const fileName = createSharedFileName(modelName);
       expect(fileName).toMatch(/^[^./\\][^/\\]*\.cadpkg$/);
       expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
     }),

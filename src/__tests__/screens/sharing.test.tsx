@@ -23,7 +23,7 @@ describe('sharing', () => {
 
     expect(await readSharedFile(app)).toMatchObject({
       path: expect.stringMatching(/^cache\/.*\/Gearbox\.cadpkg$/),
-      entryNames: ['geometry.glb', 'manifest.json', 'thumbnail.png'],
+      entryNames: ['geometry.glb', 'manifest.json', 'thumbnail.png', 'views.json'],
       manifest: { name: 'Gearbox', packageId: 'package-model-1' },
     });
   });

@@ -18,6 +18,7 @@ export const TABLE_MANIFEST = JSON.parse(Buffer.from(TABLE_ENTRIES['manifest.jso
 export function createTableSource(manifestChanges = {}, entryChanges: Record<string, Uint8Array> = {}): PackageSource {
   const entries = { ...TABLE_ENTRIES, ...entryChanges };
   return {
+    hasEntry: async name => entries[name] !== undefined,
     readText: async () => JSON.stringify({ ...TABLE_MANIFEST, ...manifestChanges }),
     readBytes: async (name, byteOffset, byteLength) => entries[name].slice(byteOffset, byteOffset + byteLength),
     getUri: async name => `file:///${name}`,

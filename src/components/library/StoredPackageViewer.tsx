@@ -4,6 +4,7 @@ import { usePlatform } from '@/contexts/PlatformContext';
 import type { StoragePath } from '@/platform/types';
 import type { LibraryModel } from '@/services/library';
 import { createPackageSource } from '@/services/packageFiles';
+import { shareSnapshot } from '@/services/share';
 
 interface StoredPackageViewerProps {
   model: LibraryModel;
@@ -28,6 +29,7 @@ export function StoredPackageViewer({ model, directory, onBack, onShare }: Store
       source={source}
       onBack={onBack}
       onShare={onShare}
+      onShareSnapshot={view => shareSnapshot(platform, model, view)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { ImageSourcePropType } from 'react-native';
+import type { ImageSourcePropType, View } from 'react-native';
 import type { PackageSource } from '@/domain/packageSource';
 import type { OpenedPackage } from '@/hooks/viewer/useOpenedPackage';
 
@@ -17,6 +17,8 @@ export interface PackageViewerProps extends ViewerHeaderProps {
   /** Its identity must be stable. */
   source: PackageSource;
   onShare?: () => void;
+  /** Shares a picture of a mounted view. */
+  onShareSnapshot: (view: View) => Promise<void>;
 }
 
 /** The props of the viewer for one kind of package. */

@@ -120,6 +120,11 @@ export class CameraRig {
     }
   }
 
+  showPose(pose: CameraPose, seconds: number): void {
+    this.tracksModel = false;
+    this.moveTo(pose, seconds);
+  }
+
   /** Moves to eye height above the walk floor at position. */
   standAt(position: Vector3): void {
     this.moveTo(createStandingPose(this.settings, position, this.settledCamera.pose.yaw), MOVE_SECONDS);
@@ -235,7 +240,7 @@ export class CameraRig {
   }
 
   /** Nothing is animated before the first frame. */
-  private getDuration(seconds: number): number {
+  getDuration(seconds: number): number {
     return this.hasAdvanced && !this.reducedMotion ? seconds : 0;
   }
 }

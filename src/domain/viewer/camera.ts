@@ -77,6 +77,15 @@ export function unprojectPoint(camera: Camera, point: Point, depth: number): Vec
     .addScaledVector(up, (center.y - point.y) * scale);
 }
 
+/** Returns where a world position appears, or null if it is behind the eye. */
+export function projectPosition(camera: Camera, position: Vector3): Point | null {
+  const { right, up } = getBasis(camera.pose);
+  const center = getCenter(camera.stage);
+  const scale = getUnitsPerPoint(camera, getDepth(camera.pose, position));
+  const offset = position.clone().sub(camera.pose.target);
+  return scale > 0 ? { x: center.x + offset.dot(right) / scale, y: center.y - offset.dot(up) / scale } : null;
+}
+
 /** Returns the rotation from view space, where the camera looks along -Z, to world space. */
 export function createRotationMatrix(orientation: Orientation): Matrix4 {
   const { right, up, forward } = getBasis(orientation);

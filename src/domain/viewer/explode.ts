@@ -18,7 +18,7 @@ export function getExplodeFactor(explodePercent: number): number {
   return (EXPLODE_COEFFICIENT * explodePercent) / 100;
 }
 
-function getExplodeDisplacement(center: Vector3, assemblyCenter: Vector3, explodePercent: number): Vector3 {
+export function getExplodeDisplacement(center: Vector3, assemblyCenter: Vector3, explodePercent: number): Vector3 {
   return center.clone().sub(assemblyCenter).multiplyScalar(getExplodeFactor(explodePercent));
 }
 

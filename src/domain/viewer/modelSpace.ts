@@ -59,6 +59,11 @@ export function getComponentSize(space: ModelSpace, component: ManifestComponent
   return [Math.abs(x), Math.abs(y), Math.abs(z)];
 }
 
+/** Returns the centre of component in the source file's coordinates. */
+export function getComponentCenter(space: ModelSpace, component: ManifestComponent): Vector {
+  return new Vector3(...component.center).applyMatrix4(space.rotation).add(space.originOffset).toArray();
+}
+
 /** Returns the largest dot product of direction with a point of box. */
 export function projectBoxMax({ min, max }: Box3, { x, y, z }: Vector3): number {
   return x * (x > 0 ? max.x : min.x) + y * (y > 0 ? max.y : min.y) + z * (z > 0 ? max.z : min.z);

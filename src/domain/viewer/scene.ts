@@ -1,8 +1,14 @@
-import type { Box3 } from 'three';
+import { type Box3, Vector3 } from 'three';
 
 import type { Manifest } from '../manifest';
 import { buildComponentTree, type ComponentTree, listLeaves } from './componentTree';
-import { explodeExtent, type LeafExtent, MAX_EXTENT_COUNT, measureLeafExtents } from './explode';
+import {
+  explodeExtent,
+  getExplodeDisplacement,
+  type LeafExtent,
+  MAX_EXTENT_COUNT,
+  measureLeafExtents,
+} from './explode';
 import { createModelSpace, type ModelSpace } from './modelSpace';
 import type { SessionState } from './viewerState';
 import { resolveVisibility, type Visibility } from './visibility';
@@ -48,6 +54,22 @@ export function updateScene(previous: Scene, changes: Partial<SessionState>): Sc
 export function getComponentBoxes({ tree, space, explode }: Scene, componentIndex: number): Box3[] {
   const leaves = listLeaves(tree, componentIndex).map(index => tree.components[index]);
   return explodeExtents(measureLeafExtents(space, leaves), space, explode);
+}
+
+/** Returns where a package position of a leaf is drawn: in world coordinates, exploded. */
+export function toDrawnPosition(scene: Scene, leafIndex: number, packagePosition: Vector3): Vector3 {
+  return packagePosition.clone().applyMatrix4(scene.space.rotation).add(getLeafDisplacement(scene, leafIndex));
+}
+
+/** The inverse of toDrawnPosition. */
+export function toPackagePosition(scene: Scene, leafIndex: number, drawnPosition: Vector3): Vector3 {
+  const worldToPackage = scene.space.rotation.clone().invert();
+  return drawnPosition.clone().sub(getLeafDisplacement(scene, leafIndex)).applyMatrix4(worldToPackage);
+}
+
+function getLeafDisplacement({ tree, space, explode }: Scene, leafIndex: number): Vector3 {
+  const center = new Vector3(...tree.components[leafIndex].center).applyMatrix4(space.rotation);
+  return getExplodeDisplacement(center, space.center, explode);
 }
 
 function explodeExtents(extents: LeafExtent[], space: ModelSpace, explodePercent: number): Box3[] {

@@ -17,10 +17,15 @@ export function formatDecimal(value: number, decimalCount: number): string {
 }
 
 /** Formats a bounding size, such as "50 × 100 × 60.5 mm". */
-export function formatSize(size: Vector, unit: LengthUnit): string {
+export function formatSize(size: number[], unit: LengthUnit): string {
   const finestDecimalCount = countDecimals(Math.max(...size) / 100);
   const lengths = size.map(length => Number(length.toFixed(Math.min(finestDecimalCount, countDecimals(length)))));
   return `${lengths.join(' × ')} ${unit}`;
+}
+
+/** Formats coordinates, such as "500000.125, 12, 0 m", with the decimals that suit a model of modelRadius. */
+export function formatPosition(position: Vector, modelRadius: number, unit: LengthUnit): string {
+  return `${position.map(coordinate => Number(coordinate.toFixed(countDecimals(modelRadius)))).join(', ')} ${unit}`;
 }
 
 /** Parses a typed number with a decimal point or comma. Returns null for any other text. */

@@ -18,7 +18,7 @@ const cutPlaneSchema = z.object({
 const standpointSchema = z.object({ eye: vectorSchema, yaw: z.number(), pitch: z.number() });
 
 /** A missing or invalid field takes its default, so that stored state never prevents a model from opening. */
-const viewerStateSchema = z.object({
+export const viewerStateSchema = z.object({
   explode: z.number().min(0).max(100).catch(0),
   cutPlanes: z.array(cutPlaneSchema).max(MAX_CUT_PLANE_COUNT).catch([]),
   mode: z.enum(['orbit', 'walk', 'fly']).catch('orbit'),
@@ -32,6 +32,10 @@ const viewerStateSchema = z.object({
   floorElevation: z.number().nullable().catch(null),
   /** Where walking or flying resumes. */
   standpoint: standpointSchema.nullable().catch(null),
+  /** The open sheet of a drawing, or page of a document. */
+  sheetIndex: z.int().nonnegative().catch(0),
+  /** Null stands for the drawing's own layer visibility. */
+  hiddenLayerIndices: z.array(z.int().nonnegative()).nullable().catch(null),
   unitOverride: lengthUnitSchema.nullable().catch(null),
   upAxisOverride: upAxisSchema.nullable().catch(null),
 });
@@ -42,7 +46,7 @@ export type Standpoint = z.infer<typeof standpointSchema>;
 export type ViewerState = z.infer<typeof viewerStateSchema>;
 export type NavigationMode = ViewerState['mode'];
 
-export type ViewerTool = 'explode' | 'cut' | 'walk' | 'tree' | 'info';
+export type ViewerTool = 'explode' | 'cut' | 'walk' | 'tree' | 'info' | 'measure' | 'properties' | 'views';
 
 /** The state of an open viewer. */
 export interface SessionState extends ViewerState {

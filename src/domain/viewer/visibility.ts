@@ -31,6 +31,26 @@ export function isolateSubtree(tree: ComponentTree, index: number): string[] {
   return listHiddenRoots(tree, new Uint8Array(tree.components.length).fill(1).fill(0, index, tree.subtreeEnds[index]));
 }
 
+/** Returns the half-open ranges of flagged indices, which stay few when one part of thousands is isolated. */
+export function listHiddenRanges(hiddenFlags: Uint8Array): [number, number][] {
+  const ranges: [number, number][] = [];
+  let start = hiddenFlags.indexOf(1);
+  while (start !== -1) {
+    const nextVisibleIndex = hiddenFlags.indexOf(0, start);
+    const end = nextVisibleIndex === -1 ? hiddenFlags.length : nextVisibleIndex;
+    ranges.push([start, end]);
+    start = hiddenFlags.indexOf(1, end);
+  }
+  return ranges;
+}
+
+/** Returns the hidden IDs for the result of listHiddenRanges. */
+export function resolveHiddenRanges(tree: ComponentTree, ranges: [number, number][]): string[] {
+  const hiddenFlags = new Uint8Array(tree.components.length);
+  ranges.forEach(([start, end]) => hiddenFlags.fill(1, start, end));
+  return listHiddenRoots(tree, hiddenFlags);
+}
+
 /** Returns the IDs of the largest subtrees whose leaves are all flagged in hiddenFlags. */
 function listHiddenRoots(tree: ComponentTree, hiddenFlags: Uint8Array): string[] {
   const hasVisibleLeaf = new Uint8Array(hiddenFlags.length);

@@ -4,7 +4,8 @@ import { usePlatform } from '@/contexts/PlatformContext';
 import type { Point } from '@/domain/viewer/camera';
 import type { DragKind } from '@/domain/viewer/CameraRig';
 import type { Viewport } from '@/renderer/Viewport';
-import { useViewerSession } from './useViewerSession';
+import { createMeasureGesture } from '../review/createMeasureGesture';
+import { useScene, useViewerSession } from './useViewerSession';
 
 const DRAG_THRESHOLD_POINTS = 6;
 export const DOUBLE_TAP_DELAY_MS = 280;
@@ -18,7 +19,12 @@ const NO_VELOCITY = { x: 0, y: 0 };
 export function useCanvasGesture(onLongPress: (point: Point) => void): ComposedGesture {
   const session = useViewerSession();
   const { triggerHaptic } = usePlatform();
+  const isMeasuring = useScene(scene => scene.activeTool === 'measure');
   return useMemo(() => {
+    if (isMeasuring) {
+      const measure = createMeasureGesture(session.measureSession, () => triggerHaptic('selection'));
+      return Gesture.Race(createCameraGesture(session.viewport), measure);
+    }
     const tap = Gesture.Tap()
       .runOnJS(true)
       .maxDuration(LONG_PRESS_MS)
@@ -34,7 +40,7 @@ export function useCanvasGesture(onLongPress: (point: Point) => void): ComposedG
       .minDuration(LONG_PRESS_MS)
       .onStart(({ x, y, numberOfPointers }) => numberOfPointers === 1 && onLongPress({ x, y }));
     return Gesture.Race(createCameraGesture(session.viewport), longPress, Gesture.Simultaneous(tap, doubleTap));
-  }, [session, triggerHaptic, onLongPress]);
+  }, [session, triggerHaptic, onLongPress, isMeasuring]);
 }
 
 /** One finger orbits. Once a second has landed, the gesture pans and zooms until all fingers have lifted. */

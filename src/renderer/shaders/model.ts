@@ -30,6 +30,10 @@ out vec3 planeDistances;
 out vec4 color;
 out float edgeOpacity;
 flat out ivec2 componentAndHatch;
+#ifdef SNAP
+out vec3 packagePosition;
+flat out float closedFlag;
+#endif
 
 vec3 rotate(vec3 vector) {
   return vector + 2.0 * cross(rotation.xyz, cross(rotation.xyz, vector) + rotation.w * vector);
@@ -47,7 +51,8 @@ void main() {
   int column = componentIndex % ${COMPONENTS_PER_ROW};
   int row = componentIndex / ${COMPONENTS_PER_ROW};
   vec4 centerAndHatch = texelFetch(componentTable, ivec2(2 * column, row), 0);
-  vec3 halfExtents = texelFetch(componentTable, ivec2(2 * column + 1, row), 0).xyz;
+  vec4 halfExtentsAndClosed = texelFetch(componentTable, ivec2(2 * column + 1, row), 0);
+  vec3 halfExtents = halfExtentsAndClosed.xyz;
   int flags = int(round(255.0 * texelFetch(componentFlags, ivec2(column / 4, row), 0)[column % 4]));
   bool isSelected = flags >= ${SELECTED_FLAG};
   bool isDrawn = flags % 2 == 0 && (selectionFilter == ${SELECTION_FILTERS.all} || selectionFilter == int(isSelected));
@@ -55,7 +60,14 @@ void main() {
   mat3 toWorld = mat3(packageToWorld);
   vec3 center = toWorld * centerAndHatch.xyz;
   vec3 displacement = (center - assemblyCenter) * explodeFactor;
-  vec3 worldPosition = toWorld * (rotate(position * scale) + translation) + displacement;
+  vec3 assembledPosition = rotate(position * scale) + translation;
+  vec3 worldPosition = toWorld * assembledPosition + displacement;
+
+#ifdef SNAP
+  packagePosition = assembledPosition;
+  closedFlag = halfExtentsAndClosed.w;
+  gl_PointSize = 1.0;
+#endif
 
 #ifdef CAP_COUNT
   vec4 capPlane = clippingPlanes[capPlaneIndex];

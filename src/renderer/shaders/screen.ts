@@ -1,3 +1,4 @@
+import { MAGNIFICATION } from '@/domain/review/magnifier';
 import { COMMON_GLSL, QUAD_GLSL } from './common';
 
 export const SCREEN_VERTEX_SHADER = /* glsl */ `${QUAD_GLSL}
@@ -83,11 +84,15 @@ export const PRESENT_FRAGMENT_SHADER = /* glsl */ `${COMMON_GLSL}
 uniform sampler2D accumulatedColor;
 uniform vec3 canvasTopColor;
 uniform vec3 canvasBottomColor;
+uniform vec3 magnifierCircle;
+uniform vec2 magnifierSource;
 in vec2 uv;
 out vec4 outputColor;
 
 void main() {
-  vec4 model = texture(accumulatedColor, uv);
+  vec2 fromCenter = uv * targetSize - magnifierCircle.xy;
+  vec2 magnifiedUv = (magnifierSource + fromCenter / float(${MAGNIFICATION})) / targetSize;
+  vec4 model = texture(accumulatedColor, length(fromCenter) < magnifierCircle.z ? magnifiedUv : uv);
   outputColor = vec4(model.rgb + (1.0 - model.a) * mix(canvasBottomColor, canvasTopColor, uv.y), 1.0);
 }
 `;

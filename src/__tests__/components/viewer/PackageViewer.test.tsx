@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,6 +7,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { PackageViewer } from '@/components/viewer/PackageViewer';
 import { PlatformContext } from '@/contexts/PlatformContext';
 import { ToastContext } from '@/contexts/ToastContext';
+import { createQueryClient } from '@/services/queryClient';
 import { loadViewerState, readManifestOverrides } from '@/store/viewerStateStore';
 import { FakeGlSurface } from '../../support/FakeGlSurface';
 import { createFakePlatform } from '../../support/fakePlatform';
@@ -25,16 +27,18 @@ function renderViewer(source) {
     <GestureHandlerRootView>
       <PlatformContext value={platform}>
         <ToastContext value={showToast}>
-          <Profiler id="viewer" onRender={onRender}>
-            <PackageViewer
-              modelId="table"
-              title="My table"
-              sourceFormat="step"
-              sourceSizeBytes={2048}
-              source={source}
-              onBack={jest.fn()}
-            />
-          </Profiler>
+          <QueryClientProvider client={createQueryClient()}>
+            <Profiler id="viewer" onRender={onRender}>
+              <PackageViewer
+                modelId="table"
+                title="My table"
+                sourceFormat="step"
+                sourceSizeBytes={2048}
+                source={source}
+                onBack={jest.fn()}
+              />
+            </Profiler>
+          </QueryClientProvider>
         </ToastContext>
       </PlatformContext>
     </GestureHandlerRootView>,

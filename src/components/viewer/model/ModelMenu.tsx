@@ -6,6 +6,7 @@ import Focus from 'lucide-react-native/icons/focus';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Grid from 'lucide-react-native/icons/grid-2x2';
 import Layers from 'lucide-react-native/icons/layers';
+import List from 'lucide-react-native/icons/list';
 import PanelBottom from 'lucide-react-native/icons/panel-bottom';
 import PanelLeft from 'lucide-react-native/icons/panel-left';
 import PanelRight from 'lucide-react-native/icons/panel-right';
@@ -15,11 +16,13 @@ import Share from 'lucide-react-native/icons/share';
 import Square from 'lucide-react-native/icons/square';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import { getCenter, type Point } from '@/domain/viewer/camera';
+import type { ViewerTool } from '@/domain/viewer/viewerState';
 import type { PickResult } from '@/renderer/PickPass';
 import type { ViewerSession } from '@/store/ViewerSession';
 import { useViewerSession } from '@/hooks/viewer/useViewerSession';
 import { spacing } from '@/theme';
 import { type MenuItem, ViewerMenu } from '../chrome/ViewerMenu';
+import { listReviewItems } from '../review/reviewMenuItems';
 
 export type OpenMenu = { kind: 'more' | 'views' | 'storeys' } | { kind: 'part'; point: Point; hit: PickResult };
 
@@ -36,17 +39,20 @@ const VIEWS = [
 interface ModelMenuProps {
   menu: OpenMenu;
   onShare?: () => void;
+  onSnapshot: () => void;
   onClose: () => void;
 }
 
 /** The 3D viewer's pop-up menus. Every item closes its menu, so they read the session without subscribing. */
-export function ModelMenu({ menu, onShare, onClose }: ModelMenuProps) {
+export function ModelMenu({ menu, onShare, onSnapshot, onClose }: ModelMenuProps) {
   const session = useViewerSession();
   const { stage } = session.viewport.rig.settledCamera;
   const stageCorner = { x: stage.x + stage.width, y: stage.y - spacing.sm };
   switch (menu.kind) {
     case 'more':
-      return <ViewerMenu anchor={stageCorner} sections={listMoreSections(session, onShare)} onClose={onClose} />;
+      return (
+        <ViewerMenu anchor={stageCorner} sections={listMoreSections(session, onSnapshot, onShare)} onClose={onClose} />
+      );
     case 'views':
       return <ViewerMenu anchor={stageCorner} sections={listViewSections(session)} onClose={onClose} />;
     case 'storeys':
@@ -67,9 +73,14 @@ export function ModelMenu({ menu, onShare, onClose }: ModelMenuProps) {
   }
 }
 
-function listMoreSections(session: ViewerSession, onShare?: () => void): MenuItem[][] {
+function listMoreSections(session: ViewerSession, onSnapshot: () => void, onShare?: () => void): MenuItem[][] {
   const { xRay, edges } = session.scene;
+  const openTool = (activeTool: ViewerTool) => session.updateState({ activeTool });
   return [
+    [
+      ...listReviewItems(openTool, onSnapshot),
+      { label: 'Properties', icon: List, onPress: () => openTool('properties') },
+    ],
     [
       { label: 'X-ray', icon: ScanEye, isChecked: xRay, onPress: () => session.updateState({ xRay: !xRay }) },
       { label: 'Edges', icon: Box, isChecked: edges, onPress: () => session.updateState({ edges: !edges }) },

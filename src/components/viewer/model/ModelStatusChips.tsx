@@ -11,6 +11,7 @@ import { useScene, useViewerSession } from '@/hooks/viewer/useViewerSession';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/format';
 import { StatusChip } from '../chrome/StatusChip';
+import { MeasurementChip } from '../review/MeasurementChip';
 
 export function ModelStatusChips({ isDetailReduced }: { isDetailReduced: boolean }) {
   const session = useViewerSession();
@@ -38,6 +39,7 @@ export function ModelStatusChips({ isDetailReduced }: { isDetailReduced: boolean
           onClear={() => session.showAllComponents()}
         />
       )}
+      {activeTool !== 'measure' && <MeasurementChip session={session.measureSession} />}
       {xRay && <StatusChip icon={ScanEye} label="X-ray" onClear={() => session.updateState({ xRay: false })} />}
       {mode !== 'orbit' && activeTool !== 'walk' && (
         <StatusChip

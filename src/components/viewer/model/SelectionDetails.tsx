@@ -1,9 +1,11 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Focus from 'lucide-react-native/icons/focus';
+import List from 'lucide-react-native/icons/list';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { getComponentSize } from '@/domain/viewer/modelSpace';
 import { formatSize } from '@/domain/viewer/units';
@@ -60,6 +62,12 @@ export function SelectionDetails({ componentIndex }: { componentIndex: number })
           variant="secondary"
           onPress={() => session.setComponentHidden(componentIndex, !isHidden)}
           style={styles.action}
+        />
+        <IconButton
+          icon={List}
+          label="Properties"
+          variant="outline"
+          onPress={() => session.updateState({ activeTool: 'properties' })}
         />
       </View>
     </View>
