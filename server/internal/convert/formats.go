@@ -11,7 +11,9 @@ import (
 	"cutaway/server/internal/importer/gltf"
 	"cutaway/server/internal/importer/ifc"
 	"cutaway/server/internal/importer/iges"
+	"cutaway/server/internal/importer/jt"
 	"cutaway/server/internal/importer/lwo"
+	"cutaway/server/internal/importer/nx"
 	"cutaway/server/internal/importer/obj"
 	"cutaway/server/internal/importer/off"
 	"cutaway/server/internal/importer/pdf"
@@ -22,6 +24,7 @@ import (
 	"cutaway/server/internal/importer/stpx"
 	"cutaway/server/internal/importer/threeds"
 	"cutaway/server/internal/importer/threemf"
+	"cutaway/server/internal/importer/u3d"
 	"cutaway/server/internal/importer/vrml"
 	"cutaway/server/internal/importer/x3d"
 	"cutaway/server/internal/toolchain"
@@ -29,6 +32,7 @@ import (
 
 // The headings under which the app lists the formats.
 const (
+	categoryNative   = "CAD systems"
 	categoryExchange = "CAD exchange"
 	categoryDrawing  = "Drawings and documents"
 	categoryMesh     = "Meshes and scenes"
@@ -50,6 +54,10 @@ var formats = []format{
 	{
 		name: "IGES", category: categoryExchange, extensions: []string{"iges", "igs"}, dimension: cadpkg.Dimension3D,
 		requiredTools: []toolchain.Tool{toolchain.OCCTDraw}, probe: iges.Probe, importScene: iges.Import,
+	},
+	{
+		name: "JT", category: categoryExchange, extensions: []string{"jt"}, dimension: cadpkg.Dimension3D,
+		probe: jt.Probe, listReferences: jt.ListReferences, importScene: jt.Import,
 	},
 	{
 		name: "Open CASCADE BREP", category: categoryExchange, extensions: []string{"brep", "brp"}, dimension: cadpkg.Dimension3D,
@@ -80,6 +88,10 @@ var formats = []format{
 	{
 		name: "PDF", category: categoryDrawing, extensions: []string{"pdf"}, dimension: cadpkg.Dimension2D,
 		requiredTools: []toolchain.Tool{toolchain.Node, toolchain.Adapters}, probe: pdf.Probe, importDocument: pdf.Import,
+	},
+	{
+		name: "Siemens NX", category: categoryNative, extensions: []string{"prt"}, dimension: cadpkg.Dimension3D,
+		probe: nx.Probe, listReferences: nx.ListReferences, importScene: nx.Import,
 	},
 	{
 		name: "glTF", category: categoryMesh, extensions: []string{"glb", "gltf"}, dimension: cadpkg.Dimension3D,
@@ -118,6 +130,7 @@ var formats = []format{
 		name: "X3D", category: categoryMesh, extensions: []string{"x3d", "x3dz"}, dimension: cadpkg.Dimension3D,
 		probe: x3d.Probe, listReferences: x3d.ListReferences, importScene: x3d.Import,
 	},
+	{name: "U3D", category: categoryMesh, extensions: []string{"u3d"}, dimension: cadpkg.Dimension3D, probe: u3d.Probe, importScene: u3d.Import},
 	{
 		name: "COLLADA", category: categoryMesh, extensions: []string{"dae", "zae"}, dimension: cadpkg.Dimension3D,
 		requiredTools: []toolchain.Tool{toolchain.Assimp}, probe: dae.Probe, importScene: dae.Import,
