@@ -1,6 +1,8 @@
+import { domToBlob } from 'modern-screenshot';
 import type { PlatformServices, Unsubscribe } from '@/platform/types';
 import { createBlobFileService, createBlobZipService, readBlob, writeBlob } from './blobStorage';
 import { CanvasGlSurface } from './CanvasGlSurface';
+import { CanvasPdfView } from './CanvasPdfView';
 import { indexedDbStore } from './indexedDbStore';
 import { picker } from './picker';
 import { transfers } from './transfers';
@@ -55,6 +57,11 @@ export const browserPlatform: PlatformServices = {
     const href = URL.createObjectURL(new Blob([await readBlob(indexedDbStore, path)], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: path.split('/').at(-1) }).click();
   },
+  async captureView(view, destination) {
+    // In react-native-web the ref of a view is its DOM element.
+    const picture = await domToBlob(view as unknown as HTMLElement, { scale: window.devicePixelRatio });
+    await writeBlob(indexedDbStore, destination, picture);
+  },
   openUrl: async url => void window.open(url, '_blank', 'noopener'),
   triggerHaptic() {},
   acquireWakeLock: () => () => {},
@@ -62,4 +69,5 @@ export const browserPlatform: PlatformServices = {
   hideLaunchScreen() {},
   totalMemoryBytes: ((navigator as { deviceMemory?: number }).deviceMemory ?? 4) * 1024 ** 3,
   GlSurface: CanvasGlSurface,
+  PdfView: CanvasPdfView,
 };

@@ -1,5 +1,6 @@
 import { test } from '@playwright/test';
 import { getButton } from '../support/app';
+import { openDrawing, PLAN_PATH } from '../support/drawing';
 import { saveView, tapPoints } from '../support/review';
 import { chooseMenuItem, chooseOption, openSample } from '../support/viewer';
 import { capturePicture } from '../support/viewerPicture';
@@ -35,7 +36,16 @@ test('review: saved views', async ({ page }) => {
   await captureScreen(page, 'review-views-empty', capturePicture);
   for (const name of ['Garden side', 'Upper floor', 'Kitchen and dining room from the terrace']) {
     await saveView(page, name);
+    await page.waitForTimeout(400); // A button ignores a second tap that follows at once.
   }
   await chooseOption(page, 'Garden side');
   await captureScreen(page, 'review-views', capturePicture);
+});
+
+test('review: measure on a sheet', async ({ page }) => {
+  await openDrawing(page, PLAN_PATH);
+  await chooseMenuItem(page, 'More', 'Measure');
+  await page.waitForTimeout(1000);
+  await tapPoints(page, { x: 80, y: 250 }, { x: 310, y: 390 });
+  await captureScreen(page, 'review-measure-sheet');
 });

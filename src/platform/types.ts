@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 import type { GlSurfaceProps } from './glSurface';
+import type { PdfViewProps } from './pdfView';
 
 /** The system may delete anything under `cache` when storage runs low. */
 export type StorageRoot = 'documents' | 'cache';
@@ -100,6 +102,9 @@ export interface EventSource<Value> {
   subscribe(listener: (value: Value) => void): Unsubscribe;
 }
 
+/** A mounted view with `collapsable={false}`. */
+export type CapturableView = View;
+
 export type HapticEffect = 'selection' | 'impact' | 'success';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
@@ -119,6 +124,8 @@ export interface PlatformServices {
   foreground: EventSource<boolean>;
   /** Opens the system share sheet for a file under the `cache` root. Cancelling is not an error. */
   shareFile(path: StoragePath, mimeType: string): Promise<void>;
+  /** Writes a PNG picture of `view`, at the screen's resolution. `destination` must not exist. */
+  captureView(view: CapturableView, destination: StoragePath): Promise<void>;
   /** Opens `url` in the system browser. */
   openUrl(url: string): Promise<void>;
   triggerHaptic(effect: HapticEffect): void;
@@ -130,4 +137,5 @@ export interface PlatformServices {
   /** The device's RAM, from which the 3D viewer derives its memory budget. */
   totalMemoryBytes: number;
   GlSurface: ComponentType<GlSurfaceProps>;
+  PdfView: ComponentType<PdfViewProps>;
 }

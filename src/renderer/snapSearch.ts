@@ -1,9 +1,7 @@
-import type { SnapKind } from '@/domain/review/measurement';
+import { SNAP_RADII, type SnapKind } from '@/domain/review/measurement';
 import { SNAP_FEATURES } from './shaders/snap';
 
 export const SNAP_PIXELS_PER_POINT = 2;
-/** How far from the touch each kind attracts a point, in points. The first kind within its radius wins. */
-const SNAP_RADII: Record<SnapKind, number> = { vertex: 14, edge: 10, surface: 10 };
 /** One more pixel than the largest radius, so that every searched pixel has all its neighbours. */
 export const SNAP_CENTER_PIXEL = SNAP_RADII.vertex * SNAP_PIXELS_PER_POINT + 1;
 export const SNAP_SIDE_PIXELS = 2 * SNAP_CENTER_PIXEL + 1;

@@ -1,6 +1,7 @@
 import type { IncomingFile, PickedFile, PlatformServices, TransferService } from '@/platform/types';
 import { createBlobFileService, createBlobZipService, type StoredFile } from '../../../dev/platform/blobStorage';
 import { FakeGlSurface } from './FakeGlSurface';
+import { FakePdfView } from './FakePdfView';
 
 /** With an `initialValue`, new subscribers also receive the latest value. */
 function createEmitter<Value>(initialValue?: Value) {
@@ -45,6 +46,7 @@ export function createFakePlatform() {
     connectivity: createEmitter(true),
     foreground: createEmitter(true),
     shareFile: jest.fn(async (_path: string, _mimeType: string) => {}),
+    captureView: jest.fn(async (_view: unknown, _destination: string) => {}),
     openUrl: jest.fn(async () => {}),
     triggerHaptic: jest.fn(),
     acquireWakeLock() {
@@ -55,6 +57,7 @@ export function createFakePlatform() {
     hideLaunchScreen: jest.fn(),
     totalMemoryBytes: 4 * 1024 ** 3,
     GlSurface: FakeGlSurface,
+    PdfView: FakePdfView,
   } satisfies PlatformServices;
 
   return { ...services, state, storedFiles };

@@ -18,7 +18,7 @@ export interface CameraLimits {
   area: Rectangle;
 }
 
-const FIT_FRACTION = 0.96;
+export const FIT_FRACTION = 0.96;
 const MIN_ZOOM = 0.5;
 /** Zooming ends before the rounding of coordinates shows. */
 const MAX_POINTS_PER_STEP = 0.5;
@@ -79,4 +79,12 @@ export function getViewTransform(source: SheetCamera, target: SheetCamera, scree
 
 export function getVisibleBounds({ offsetX, offsetY, scale }: SheetCamera, screen: Size): Bounds {
   return [-offsetX / scale, (offsetY - screen.height) / scale, (screen.width - offsetX) / scale, offsetY / scale];
+}
+
+export function toScreenPoint({ offsetX, offsetY, scale }: SheetCamera, { x, y }: Point): Point {
+  return { x: offsetX + x * scale, y: offsetY - y * scale };
+}
+
+export function toSheetPoint({ offsetX, offsetY, scale }: SheetCamera, { x, y }: Point): Point {
+  return { x: (x - offsetX) / scale, y: (offsetY - y) / scale };
 }

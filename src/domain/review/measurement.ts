@@ -5,6 +5,9 @@ import type { Vector } from '../manifest';
 export type MeasurementKind = 'distance' | 'angle';
 export type SnapKind = 'vertex' | 'edge' | 'surface';
 
+/** How far from the touch each kind attracts a point, in points. The first kind within its radius wins. */
+export const SNAP_RADII: Record<SnapKind, number> = { vertex: 14, edge: 10, surface: 10 };
+
 /** An angle's points are an end, the vertex, and the other end. */
 export const POINT_COUNTS: Record<MeasurementKind, number> = { distance: 2, angle: 3 };
 

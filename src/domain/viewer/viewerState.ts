@@ -36,6 +36,8 @@ export const viewerStateSchema = z.object({
   sheetIndex: z.int().nonnegative().catch(0),
   /** Null stands for the drawing's own layer visibility. */
   hiddenLayerIndices: z.array(z.int().nonnegative()).nullable().catch(null),
+  /** Metres per unit, by sheet index, as calibrated from a known length. */
+  calibrations: z.record(z.string(), z.number().positive()).catch({}),
   unitOverride: lengthUnitSchema.nullable().catch(null),
   upAxisOverride: upAxisSchema.nullable().catch(null),
 });

@@ -12,5 +12,5 @@ export function usePanelSelection<Panel extends string>() {
     return { isActive: panel === openPanel, onPress: () => setOpenPanel(panel === openPanel ? null : panel) };
   }
 
-  return { openPanel, closePanel, getToggle };
+  return { openPanel, setOpenPanel, closePanel, getToggle };
 }

@@ -29,8 +29,9 @@ type TouchKind = 'tap' | 'pan' | 'pinch';
 /**
  * Owns the camera of one sheet. Gestures and animations move liveCamera on the UI thread, without React.
  * settledCamera follows when the fingers lift or the motion ends, and is what the sheet is drawn with.
+ * toolGesture, if given, takes the place of the double tap.
  */
-export function useSheetCamera(sheet: DrawingSheet, stage: Rectangle) {
+export function useSheetCamera(sheet: DrawingSheet, stage: Rectangle, toolGesture: ComposedGesture | null) {
   const [settledCamera, setSettledCamera] = useState(() => fitCamera(sheet.fitBounds, stage));
   const liveCamera = useSharedValue(settledCamera);
   const touchKind = useSharedValue<TouchKind>('tap');
@@ -67,11 +68,11 @@ export function useSheetCamera(sheet: DrawingSheet, stage: Rectangle) {
 
   const gesture = useMemo(
     () =>
-      createSheetGesture(liveCamera, touchKind, limits, camera => {
+      createSheetGesture(liveCamera, touchKind, limits, toolGesture, camera => {
         fittedBoundsRef.current = null;
         setSettledCamera(camera);
       }),
-    [liveCamera, touchKind, limits],
+    [liveCamera, touchKind, limits, toolGesture],
   );
   return { liveCamera, settledCamera, gesture, fitTo };
 }
@@ -80,6 +81,7 @@ function createSheetGesture(
   camera: SharedValue<SheetCamera>,
   touchKind: SharedValue<TouchKind>,
   limits: CameraLimits,
+  toolGesture: ComposedGesture | null,
   onSettle: (camera: SheetCamera) => void,
 ): ComposedGesture {
   const settle = () => {
@@ -120,5 +122,5 @@ function createSheetGesture(
     .maxDistance(DOUBLE_TAP_DISTANCE_POINTS)
     .onStart(({ x, y }) => animateTo(zoomCamera(camera.get(), { x, y }, DOUBLE_TAP_ZOOM, limits), MOVE_TIMING));
 
-  return Gesture.Race(Gesture.Simultaneous(pan, pinch), doubleTap);
+  return Gesture.Race(Gesture.Simultaneous(pan, pinch), toolGesture ?? doubleTap);
 }

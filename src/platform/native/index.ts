@@ -7,10 +7,12 @@ import { Appearance, AppState, Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import Share from 'react-native-share';
 import type { PlatformServices } from '../types';
+import { captureView } from './captureView';
 import { ExpoGlSurface } from './ExpoGlSurface';
 import { files } from './files';
 import { incomingFiles } from './incomingFiles';
 import { keychain } from './keychain';
+import { NativePdfView } from './NativePdfView';
 import { resolveUri } from './paths';
 import { picker } from './picker';
 import { transfers } from './transfers';
@@ -42,6 +44,7 @@ export const nativePlatform: PlatformServices = {
   async shareFile(path, mimeType) {
     await Share.open({ url: resolveUri(path), type: mimeType, failOnCancel: false });
   },
+  captureView,
   openUrl: url => Linking.openURL(url),
   triggerHaptic: effect => trigger(HAPTIC_TYPES[effect]),
   acquireWakeLock() {
@@ -53,4 +56,5 @@ export const nativePlatform: PlatformServices = {
   hideLaunchScreen: () => SplashScreen.hide(),
   totalMemoryBytes: totalMemory ?? ASSUMED_MEMORY_BYTES,
   GlSurface: ExpoGlSurface,
+  PdfView: NativePdfView,
 };

@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MathUtils } from 'three';
 import { Button } from '@/components/common/Button';
 import { Logo } from '@/components/common/Logo';
 import { Text } from '@/components/common/Text';
-import type { Rectangle, Size } from '@/domain/viewer/camera';
+import { getCenter, type Rectangle, type Size } from '@/domain/viewer/camera';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useBackButton } from '@/hooks/viewer/useBackButton';
 import { useChromePadding } from '@/hooks/viewer/useChromePadding';
@@ -25,10 +26,16 @@ export function SnapshotPreview({ title, screen, stage, onShareSnapshot, onClose
   const styles = useStyles();
   const padding = useChromePadding();
   const pictureRef = useRef<View>(null);
+  const [crop, setCrop] = useState(screen);
   const sharing = useMutation({ mutationFn: onShareSnapshot, onError: useErrorToast() });
   useBackButton(true, onClose);
 
-  const placement = { ...screen, marginLeft: -stage.x - stage.width / 2, marginTop: -stage.y - stage.height / 2 };
+  const center = getCenter(stage);
+  const placement = {
+    ...screen,
+    left: MathUtils.clamp(crop.width / 2 - center.x, crop.width - screen.width, 0),
+    top: MathUtils.clamp(crop.height / 2 - center.y, crop.height - screen.height, 0),
+  };
   return (
     <View
       aria-modal
@@ -38,7 +45,7 @@ export function SnapshotPreview({ title, screen, stage, onShareSnapshot, onClose
       style={[styles.preview, padding]}
     >
       <View ref={pictureRef} collapsable={false} style={styles.picture}>
-        <View style={styles.crop}>
+        <View onLayout={event => setCrop(event.nativeEvent.layout)} style={styles.crop}>
           <View style={[styles.content, placement]}>{children}</View>
         </View>
         <View style={styles.caption}>
@@ -70,8 +77,8 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  crop: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvasTop },
-  content: { position: 'absolute', left: '50%', top: '50%' },
+  crop: { flex: 1, overflow: 'hidden' },
+  content: { position: 'absolute' },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
   actions: { flexDirection: 'row', alignSelf: 'center', gap: spacing.sm, width: '100%', maxWidth: 440 },
   fill: { flex: 1 },
