@@ -17,20 +17,21 @@ export function SheetScaleRow({ measuring, sheetIndex }: { measuring: SheetMeasu
   const points = latest?.kind === 'distance' ? latest.points : null;
   const spaceIndex = points ? findMeasuredSpace(sheets, points[0], points[1]).sheetIndex : sheetIndex;
   const { [spaceIndex]: calibration, ...otherCalibrations } = corrections.calibrations;
-  const hasUnit = getMetresPerUnit(sheets, spaceIndex, corrections) !== null;
+  const dependsOnPoints = !points && sheets[sheetIndex].viewports.length > 0;
+  const hasUnit = dependsOnPoints || getMetresPerUnit(sheets, spaceIndex, corrections) !== null;
   const setCalibrations = (calibrations: typeof otherCalibrations) => correctUnit({ ...corrections, calibrations });
 
   function describeScale(): string {
+    if (dependsOnPoints) {
+      return 'True size inside a view, paper size elsewhere';
+    }
     if (calibration) {
       return 'Using your calibration';
     }
     if (!hasUnit) {
       return points ? 'This drawing has no unit' : 'No unit. Measure a known length to calibrate.';
     }
-    if (sheets[spaceIndex].kind === 'model') {
-      return 'True size';
-    }
-    return points ? 'Size on the paper' : 'True size inside a view, paper size elsewhere';
+    return sheets[spaceIndex].kind === 'model' ? 'True size' : 'Size on the paper';
   }
 
   const renderAction = (label: string, onPress: () => void) => (
