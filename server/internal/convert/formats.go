@@ -5,6 +5,7 @@ import (
 	"cutaway/server/internal/importer/amf"
 	"cutaway/server/internal/importer/brep"
 	"cutaway/server/internal/importer/dae"
+	"cutaway/server/internal/importer/dgn"
 	"cutaway/server/internal/importer/dxf"
 	"cutaway/server/internal/importer/fbx"
 	"cutaway/server/internal/importer/fcstd"
@@ -13,11 +14,13 @@ import (
 	"cutaway/server/internal/importer/iges"
 	"cutaway/server/internal/importer/jt"
 	"cutaway/server/internal/importer/lwo"
+	"cutaway/server/internal/importer/navisworks"
 	"cutaway/server/internal/importer/nx"
 	"cutaway/server/internal/importer/obj"
 	"cutaway/server/internal/importer/off"
 	"cutaway/server/internal/importer/pdf"
 	"cutaway/server/internal/importer/ply"
+	"cutaway/server/internal/importer/revit"
 	"cutaway/server/internal/importer/rhino"
 	"cutaway/server/internal/importer/step"
 	"cutaway/server/internal/importer/stl"
@@ -68,6 +71,14 @@ var formats = []format{
 		requiredTools: []toolchain.Tool{toolchain.Node, toolchain.Adapters}, probe: ifc.Probe, importScene: ifc.Import,
 	},
 	{
+		name: "Revit", category: categoryNative, extensions: []string{"rvt", "rfa"}, dimension: cadpkg.Dimension3D,
+		probe: revit.Probe, listReferences: revit.ListReferences, importScene: revit.Import,
+	},
+	{
+		name: "Navisworks", category: categoryNative, extensions: []string{"nwd", "nwc"}, dimension: cadpkg.Dimension3D,
+		probe: navisworks.Probe, importScene: navisworks.Import,
+	},
+	{
 		name: "Rhino", category: categoryExchange, extensions: []string{"3dm"}, dimension: cadpkg.Dimension3D,
 		requiredTools: []toolchain.Tool{toolchain.Node, toolchain.Adapters, toolchain.OCCTDraw}, probe: rhino.Probe, importScene: rhino.Import,
 	},
@@ -84,6 +95,10 @@ var formats = []format{
 	{
 		name: "AutoCAD DXF", category: categoryDrawing, extensions: []string{"dxf"}, dimension: cadpkg.Dimension2D,
 		probe: dxf.Probe, listReferences: dxf.ListReferences, importDocument: dxf.Import,
+	},
+	{
+		name: "MicroStation DGN", category: categoryDrawing, extensions: []string{"dgn"}, dimension: cadpkg.Dimension2D,
+		probe: dgn.Probe, importDocument: dgn.Import,
 	},
 	{
 		name: "PDF", category: categoryDrawing, extensions: []string{"pdf"}, dimension: cadpkg.Dimension2D,

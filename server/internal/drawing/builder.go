@@ -1,10 +1,11 @@
 package drawing
 
 import (
-	"cmp"
 	"maps"
 	"slices"
-	"strings"
+
+	"golang.org/x/text/collate"
+	"golang.org/x/text/language"
 
 	"cutaway/server/internal/failure"
 	"cutaway/server/internal/warning"
@@ -103,6 +104,9 @@ func (b *Builder) MeasureBounds(draw func()) Rect {
 	return CalculateBounds(b.shapes[firstIndex:])
 }
 
+// IsSheetEmpty reports whether the current sheet has no shape yet.
+func (b *Builder) IsSheetEmpty() bool { return len(b.shapes) == 0 }
+
 // CountSkipped records an omission for the warnings. noun is singular, and forms its plural with "s".
 func (b *Builder) CountSkipped(noun string) {
 	if b.skippedCounts == nil {
@@ -123,7 +127,7 @@ func (b *Builder) Err() error {
 
 // FinishSheet gives sheet the shapes added since the previous call, and keeps it unless there are none.
 func (b *Builder) FinishSheet(sheet Sheet) {
-	if len(b.shapes) > 0 {
+	if !b.IsSheetEmpty() {
 		sheet.FitBounds = findMainBounds(b.shapes)
 		frame := NewClip(sheet.FitBounds.Expand(sheet.FitBounds.LongSide() / 20).Corners())
 		for _, current := range b.rays {
@@ -155,9 +159,8 @@ func (b *Builder) Finish() (*Drawing, error) {
 			}
 		}
 	}
-	slices.SortStableFunc(b.drawing.Layers, func(left, right *Layer) int {
-		return cmp.Compare(strings.ToLower(left.Name), strings.ToLower(right.Name))
-	})
+	collator := collate.New(language.Und, collate.Numeric)
+	slices.SortStableFunc(b.drawing.Layers, func(left, right *Layer) int { return collator.CompareString(left.Name, right.Name) })
 	b.drawing.Warnings = DescribeSkipped(b.skippedCounts)
 	return &b.drawing, nil
 }

@@ -16,7 +16,7 @@ const (
 	minorGapFactor = 1
 	majorGapFactor = 10
 	// maxGrowthFactor makes an outlier of a shape that starts near the main content but is this much larger.
-	maxGrowthFactor = 200
+	maxGrowthFactor = 50
 )
 
 // CalculateBounds returns the bounds of shapes.

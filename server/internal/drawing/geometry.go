@@ -18,6 +18,15 @@ func NewDirection(angle float64) Point {
 // ProjectPoint drops the Z coordinate.
 func ProjectPoint(point geom.Vec3) Point { return Point{point.X, point.Y} }
 
+// ProjectPoints transforms points and drops their Z coordinates.
+func ProjectPoints(points []geom.Vec3, transform geom.Matrix) []Point {
+	projected := make([]Point, len(points))
+	for index, point := range points {
+		projected[index] = ProjectPoint(transform.TransformPoint(point))
+	}
+	return projected
+}
+
 // Add returns p + other.
 func (p Point) Add(other Point) Point { return Point{p.X + other.X, p.Y + other.Y} }
 

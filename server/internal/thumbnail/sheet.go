@@ -24,8 +24,8 @@ const (
 
 // Colours are moved into this range of luma, in which they stand out from both a dark and a light background.
 const (
-	minLuma = 115
-	maxLuma = 150
+	minLuma = 120
+	maxLuma = 140
 	// areaOpacity keeps lines visible over fills of the same luma.
 	areaOpacity = 0.55
 )
@@ -80,7 +80,7 @@ func adaptColor(source drawing.Color) color.RGBA {
 	if source.IsForeground {
 		return color.RGBA{R: 134, G: 142, B: 154, A: 255}
 	}
-	luma := 0.299*float64(source.R) + 0.587*float64(source.G) + 0.114*float64(source.B)
+	luma := 0.2126*float64(source.R) + 0.7152*float64(source.G) + 0.0722*float64(source.B)
 	adapt := func(channel uint8) uint8 {
 		if luma < minLuma {
 			return uint8(255 - float64(255-channel)*(255-minLuma)/(255-luma))

@@ -49,6 +49,7 @@ func (d *document) listLayouts() []layout {
 func (s scope) drawLayout(current layout) {
 	sheet := drawing.Sheet{Name: current.name, IsLayout: true}
 	sheet.Unit, sheet.UnitAssumed = s.doc.choosePaperUnit(current.plotSettings)
+	var frames []func()
 	for _, viewport := range s.doc.listViewports(current.block) {
 		tags := s.doc.readTags(viewport)
 		p, shown := s.newPen(viewport, tags), s.doc.readView(tags)
@@ -61,10 +62,16 @@ func (s scope) drawLayout(current layout) {
 			sheet.Viewports = append(sheet.Viewports, drawing.Viewport{Outline: outline, Scale: scale})
 		}
 		if !p.layer.isUnplotted {
-			p.strokePath(drawing.NewPolygon(outline...), drawing.Identity)
+			frames = append(frames, func() { p.strokePath(drawing.NewPolygon(outline...), drawing.Identity) })
 		}
 	}
 	s.drawBlock(current.block)
+	// A layout of nothing but empty viewports is a leftover of the template.
+	for _, drawFrame := range frames {
+		if !s.builder.IsSheetEmpty() {
+			drawFrame()
+		}
+	}
 	s.builder.FinishSheet(sheet)
 }
 

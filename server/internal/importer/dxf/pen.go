@@ -141,11 +141,7 @@ func (p *pen) projectVector(vector geom.Vec3) drawing.Point {
 }
 
 func (p *pen) projectPoints(points []geom.Vec3) []drawing.Point {
-	projected := make([]drawing.Point, len(points))
-	for index, point := range points {
-		projected[index] = p.projectPoint(point)
-	}
-	return projected
+	return drawing.ProjectPoints(points, p.transform)
 }
 
 // projectPlane maps the XY plane of frame, which is in block coordinates, to the sheet.
