@@ -115,7 +115,9 @@ paths:
     post:
       operationId: createModel
       summary: Confirm an upload and reserve its credits
-      description: Refusals with status 400 are `FORMAT_NOT_SUPPORTED`, `FILE_EMPTY` and `FILE_TOO_LARGE`.
+      description: >-
+        Refusals with status 400 are `FORMAT_NOT_SUPPORTED`, `FILE_EMPTY`, `FILE_TOO_LARGE`, and `FAILED_STORAGE_FULL`
+        while the user's failed models total more than 2 GB.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -470,6 +472,7 @@ components:
         - NAME_INVALID
         - FILE_EMPTY
         - FILE_TOO_LARGE
+        - FAILED_STORAGE_FULL
         - INSUFFICIENT_CREDITS
         - IDEMPOTENCY_KEY_REUSED
         - UPLOAD_SIZE_MISMATCH

@@ -73,7 +73,7 @@ func TestRootPathMustBeCandidate(t *testing.T) {
 	requireRefusal(t, user.retryWithRoot(failed.ID, "part.stl"), 400, "ROOT_FILE_NOT_FOUND")
 }
 
-func TestUnsafeZIPIsRefusedAndLeavesOnlyItsSource(t *testing.T) {
+func TestUnsafeZIPIsRefusedAndLeavesNoFile(t *testing.T) {
 	var oversized bytes.Buffer
 	writer := zip.NewWriter(&oversized)
 	require.NoError(t, discardResult(writer.CreateRaw(&zip.FileHeader{Name: "part.stl", Method: zip.Deflate, UncompressedSize64: 1 << 40})))
@@ -90,10 +90,19 @@ func TestUnsafeZIPIsRefusedAndLeavesOnlyItsSource(t *testing.T) {
 
 			requireFailed(t, expectedCode, user.convertFile("parts.zip", content))
 
-			assert.Len(t, server.listStoredFiles(), 1)
+			assert.Empty(t, server.listStoredFiles())
 			assert.Equal(t, []int{5, -1, 1}, user.listAmounts())
 		})
 	}
+}
+
+func TestRefusedZIPHasNoFurtherAttempt(t *testing.T) {
+	server := startServer(t)
+	server.startChildProcessWorker()
+
+	actual := server.signIn(adaEmail).convertFile("parts.zip", []byte("not a ZIP"))
+
+	assert.Equal(t, 1, actual.MaxAttempts)
 }
 
 func formatTriangleGLTF(bufferURI string) []byte {

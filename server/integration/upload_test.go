@@ -75,6 +75,18 @@ func TestUnacceptableFileCreatesNothing(t *testing.T) {
 	assert.Equal(t, []int{5}, user.listAmounts())
 }
 
+func TestTooManyFailedFilesBlockUploads(t *testing.T) {
+	server := startServer(t)
+	server.startChildProcessWorker()
+	user := server.signIn(adaEmail)
+	for range 5 {
+		requireFailed(t, "FILE_CORRUPT", user.convertFile("part.stl", []byte("not a model")))
+	}
+	server.executeSQL(`UPDATE models SET source_size_bytes = $1`, 500*megabyte)
+
+	requireRefusal(t, discardResult(user.CreateModel(t.Context(), "part.stl", 100)), 400, "FAILED_STORAGE_FULL")
+}
+
 func TestModelNameIsDerivedFromFileName(t *testing.T) {
 	user := startServer(t).signIn(adaEmail)
 	for fileName, expected := range map[string]string{

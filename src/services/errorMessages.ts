@@ -8,6 +8,7 @@ export const INVALID_PACKAGE_MESSAGE = "This file can't be opened";
 export const UPLOAD_REJECTION_MESSAGES = {
   FORMAT_NOT_SUPPORTED: 'Format not supported',
   FILE_TOO_LARGE: 'File too large (max 500 MB)',
+  FAILED_STORAGE_FULL: 'Your failed models take up more than 2 GB. Delete some of them to upload again.',
   FILE_EMPTY: 'This file is empty',
 };
 

@@ -57,6 +57,7 @@ var errorMappings = []errorMapping{
 	{model.ErrSizeMismatch, http.StatusBadRequest, "UPLOAD_SIZE_MISMATCH"},
 	{model.ErrIdempotencyKeyReused, http.StatusConflict, "IDEMPOTENCY_KEY_REUSED"},
 	{job.ErrUploadIncomplete, http.StatusConflict, "UPLOAD_INCOMPLETE"},
+	{model.ErrFailedStorageFull, http.StatusBadRequest, "FAILED_STORAGE_FULL"},
 	{job.ErrAttemptsExhausted, http.StatusConflict, "ATTEMPTS_EXHAUSTED"},
 	{job.ErrRootPathInvalid, http.StatusBadRequest, "ROOT_FILE_NOT_FOUND"},
 	{payment.ErrUnavailable, http.StatusServiceUnavailable, "CHECKOUT_UNAVAILABLE"},

@@ -43,7 +43,7 @@ func toAPIModel(source model.Model) api.Model {
 		StatusHistory:   mapSlice(source.StatusHistory, toAPIStatusChange),
 		Progress:        source.Progress,
 		Attempt:         source.Attempt,
-		MaxAttempts:     job.MaxAttempts,
+		MaxAttempts:     job.GetMaxAttempts(source),
 		MissingFiles:    []string{},
 		RootCandidates:  []string{},
 		Warnings:        []api.Warning{},

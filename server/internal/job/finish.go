@@ -54,13 +54,23 @@ func (s *Service) Complete(ctx context.Context, run Run, result convert.Result, 
 	})
 }
 
-// Fail records cause, refunds the reservation and makes the model failed.
+// Fail records cause, refunds the reservation and makes the model failed. The source file stays for a retry, unless it is
+// a refused archive.
 func (s *Service) Fail(ctx context.Context, run Run, cause *failure.Error) error {
 	return s.endRun(ctx, run, func(tx pgx.Tx, current model.Model) error {
+		if isRefusedArchive(cause.Code) {
+			if err := s.Files.RemoveModel(run.ModelID); err != nil {
+				return fmt.Errorf("remove refused archive of model %s: %w", run.ModelID, err)
+			}
+		}
 		return markFailed(ctx, tx, current, model.Failure{
 			Code: cause.Code, MissingFiles: cause.MissingFiles, RootCandidates: cause.RootCandidates,
 		})
 	})
+}
+
+func isRefusedArchive(code failure.Code) bool {
+	return code == failure.ArchiveInvalid || code == failure.ArchiveTooLarge
 }
 
 func markFailed(ctx context.Context, tx pgx.Tx, current model.Model, cause model.Failure) error {

@@ -50,6 +50,14 @@ type RetryOptions struct {
 	IdempotencyKey *string
 }
 
+// GetMaxAttempts returns the number of attempts that a model has in all. A refused archive has no further one.
+func GetMaxAttempts(current model.Model) int {
+	if current.Failure != nil && isRefusedArchive(current.Failure.Code) {
+		return current.Attempt
+	}
+	return MaxAttempts
+}
+
 // Start queues the first attempt at an uploaded model. A model that already has a job is returned unchanged.
 func (s *Service) Start(ctx context.Context, key model.Key) (model.Model, error) {
 	err := model.RunLocked(ctx, s.Pool, key, func(tx pgx.Tx, current model.Model) error {
@@ -110,7 +118,7 @@ func retryFailed(ctx context.Context, tx pgx.Tx, failed model.Model, options Ret
 		}
 		attempt = failed.Attempt
 	}
-	if attempt > MaxAttempts {
+	if attempt > GetMaxAttempts(failed) {
 		return ErrAttemptsExhausted
 	}
 

@@ -16,6 +16,8 @@ import (
 const (
 	// MaxSourceSizeBytes is the size limit of an upload.
 	MaxSourceSizeBytes = 500 << 20
+	// maxFailedSourceBytes bounds the files that a user keeps without paying for them, since failures are refunded.
+	maxFailedSourceBytes = 2 << 30
 
 	maxNameLength = 120
 )
@@ -28,6 +30,7 @@ var (
 	ErrFormatNotSupported   = errors.New("extension of fileName is not supported")
 	ErrFileEmpty            = errors.New("sourceSizeBytes is 0")
 	ErrFileTooLarge         = errors.New("sourceSizeBytes exceeds 500 MB")
+	ErrFailedStorageFull    = errors.New("source files of failed models exceed 2 GB")
 	ErrSizeMismatch         = errors.New("body length differs from sourceSizeBytes")
 	ErrIdempotencyKeyReused = errors.New("idempotency key was used for a different file")
 )

@@ -53,6 +53,9 @@ func (s *Service) Create(ctx context.Context, request CreateRequest) (Model, err
 			created, err = findByIdempotencyKey(ctx, tx, draft, *request.IdempotencyKey)
 			return err
 		}
+		if err := checkFailedStorage(ctx, tx, draft.OwnerID); err != nil {
+			return err
+		}
 		if err := credit.Reserve(ctx, tx, draft.OwnerID, draft.ID, draft.CreditCost); err != nil {
 			return err
 		}
@@ -86,6 +89,19 @@ func (s *Service) newDraft(request CreateRequest) (Model, error) {
 		Dimension:       s.Formats[formatIndex].Dimension,
 		CreditCost:      credit.CalculateCost(request.SourceSizeBytes),
 	}, nil
+}
+
+func checkFailedStorage(ctx context.Context, tx pgx.Tx, ownerID uuid.UUID) error {
+	var sizeBytes int64
+	err := tx.QueryRow(ctx, `SELECT coalesce(sum(source_size_bytes), 0) FROM models WHERE owner_id = $1 AND status = 'failed'`,
+		ownerID).Scan(&sizeBytes)
+	if err != nil {
+		return fmt.Errorf("sum source sizes of failed models: %w", err)
+	}
+	if sizeBytes > maxFailedSourceBytes {
+		return ErrFailedStorageFull
+	}
+	return nil
 }
 
 func findByIdempotencyKey(ctx context.Context, tx pgx.Tx, draft Model, idempotencyKey string) (Model, error) {
