@@ -59,7 +59,7 @@ func Triangulate(face Face) (scene.Primitive, error) {
 type faceMesh struct {
 	surface  Surface
 	isPlanar bool
-	// center and scale map UV to points, in which distances approximate those on the surface.
+	// center and scale map UV to points, in which equally long edges deviate about equally from the surface.
 	center, scale UV
 
 	vertices []Vertex
@@ -72,21 +72,17 @@ type faceMesh struct {
 	twins []int
 }
 
-const (
-	scaleSampleCount = 8
-	// normalInset moves the point at which a normal is taken towards the middle of the face, away from a pole.
-	normalInset = 1e-4
-)
+// normalInset moves the point at which a normal is taken towards the middle of the face, away from a pole.
+const normalInset = 1e-4
 
 func newFaceMesh(surface Surface, vertices []Vertex) *faceMesh {
 	_, isPlanar := surface.(Plane)
-	mesh := &faceMesh{surface: surface, isPlanar: isPlanar}
+	mesh := &faceMesh{surface: surface, isPlanar: isPlanar, scale: UV{1, 1}}
 	for index, vertex := range vertices {
 		mesh.center = mesh.center.Lerp(vertex.UV, 1/float64(index+1))
 	}
-	for index := 0; index < len(vertices); index += len(vertices)/scaleSampleCount + 1 {
-		uDerivative, vDerivative := calculateDerivatives(surface, vertices[index].UV.Lerp(mesh.center, 0.5))
-		mesh.scale = UV{mesh.scale.U + uDerivative.Length(), mesh.scale.V + vDerivative.Length()}
+	if !isPlanar {
+		mesh.scale = calculateScale(surface, vertices, mesh.center)
 	}
 	for _, vertex := range vertices {
 		mesh.addVertex(vertex)

@@ -78,6 +78,17 @@ func TestPiercedCylindersKeepTheirArea(t *testing.T) {
 	}
 }
 
+func TestMitredPipeNeedsNoInteriorPoints(t *testing.T) {
+	pipe := surface.NewCylinder(geom.Identity(), 1)
+	var loop []surface.Vertex
+	for step := range 18 {
+		uv := surface.UV{U: float64(min(step, 17-step)) * math.Pi / 8}
+		uv.V = float64(step/9)*100 + math.Sin(uv.U)
+		loop = append(loop, surface.Vertex{UV: uv, Position: pipe.Evaluate(uv)})
+	}
+	require.Len(t, mustTriangulate(t, pipe, loop).Positions, len(loop))
+}
+
 func TestFaceWithoutAreaIsAnError(t *testing.T) {
 	_, err := surface.Triangulate(surface.Face{Surface: groundPlane, Loops: [][]surface.Vertex{buildRectangle(groundPlane, 0, 0, 1, 0, 1)}})
 	require.ErrorIs(t, err, surface.ErrNoArea)

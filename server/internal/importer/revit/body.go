@@ -81,8 +81,8 @@ func readBodyFaces(body store.Value) []bodyFace {
 	reader := bodyReader{edges: map[store.Value]*edge{}, visited: map[edgeSide]bool{}}
 	var faces []bodyFace
 	for _, value := range body.Get("m_pFaces").Items {
-		if value.Get("m_pFirstLoop").IsNull() {
-			continue // The face was cut away entirely.
+		if !isFaceVisible(value) {
+			continue
 		}
 		face := bodyFace{value: value}
 		if face.surface, face.err = readSurface(value.Get("m_pSurf"), body); face.err == nil {

@@ -33,7 +33,7 @@ var hiddenCategoryIDs = []store.ID{-2000896, -2001121}
 // categoriesByID is keyed by the BuiltInCategory values of the Revit API. Files do not store their names.
 var categoriesByID = map[store.ID]category{
 	-2000011: {"Walls", &plasterColor},
-	-2000014: {"Windows", nil},
+	-2000014: {"Windows", &glassColor},
 	-2000023: {"Doors", &timberColor},
 	-2000032: {"Floors", &concreteColor},
 	-2000035: {"Roofs", &roofColor},
@@ -71,6 +71,7 @@ var categoriesByID = map[store.ID]category{
 	-2001340: {"Topography", &plantColor},
 	-2001079: {"Topography", &plantColor},
 	-2001350: {"Specialty Equipment", nil},
+	-2001354: {"Structural Stiffeners", &steelColor},
 	-2001360: {"Planting", &plantColor},
 	-2001370: {"Entourage", nil},
 	-2001390: {"Fascias", &roofColor},

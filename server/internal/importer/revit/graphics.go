@@ -20,8 +20,6 @@ type graphics struct {
 	// rootStyle is the first style that a node names.
 	rootStyle style
 	faces     faceTally
-	// isUnreadable is set if the record could not be decoded.
-	isUnreadable bool
 }
 
 // placement draws the graphics of another element, usually a family type.
@@ -44,7 +42,7 @@ func readGraphics(document *store.Document, styles styleTable, id store.ID) *gra
 	}
 	root, err := document.ReadGraphics(id)
 	if err != nil {
-		return &graphics{isUnreadable: true}
+		return &graphics{faces: faceTally{skippedCount: 1}} // At least one.
 	}
 	reader := graphicsReader{styles: styles, visited: map[store.Value]bool{}}
 	reader.addNode(root, style{}, 0)

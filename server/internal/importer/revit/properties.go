@@ -21,6 +21,7 @@ var namesByClass = map[string]string{
 	"ExtrusionElem": "Extrusion", "BlendElem": "Blend", "RevolutionElem": "Revolve", "SweepElem": "Sweep",
 	"SweptBlendElem": "Swept Blend", "FormElem": "Form", "FreeFormElement": "Free Form", "FamilyGeomCombination": "Joined Solid",
 	"ImportInstance": "Import", "Text3dElem": "Model Text", "SiteSurface": "Surface", "DirectShape": "Shape",
+	"StairsRun": "Run", "StairsLanding": "Landing",
 }
 
 type parameterDefinition struct {

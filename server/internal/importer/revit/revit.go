@@ -41,7 +41,7 @@ func Import(ctx context.Context, source importer.Source) (*scene.Scene, error) {
 		tree.levels = opened.readLevels()
 	}
 	for _, id := range ids {
-		tree.addElement(id, shapes.getShape(id, 0))
+		tree.addElement(id, shapes)
 	}
 	if err := tree.reportLosses(shapes.countFaces(), &result.Warnings); err != nil {
 		return nil, err

@@ -74,7 +74,7 @@ func (l shapeLibrary) getShape(id store.ID, depth int) shape {
 	}
 	l.shapesByID[id] = shape{isIncomplete: true} // What a cyclic placement gets.
 	source := l.graphicsByID[id]
-	result := shape{bounds: geom.NewEmptyBox(), style: source.rootStyle, isIncomplete: source.isUnreadable || source.faces.skippedCount > 0}
+	result := shape{bounds: geom.NewEmptyBox(), style: source.rootStyle, isIncomplete: source.faces.skippedCount > 0}
 	for _, mesh := range source.meshes {
 		result.addMesh(mesh)
 	}
@@ -83,6 +83,20 @@ func (l shapeLibrary) getShape(id store.ID, depth int) shape {
 	}
 	l.shapesByID[id] = result
 	return result
+}
+
+// listPlacedShapes returns a shape for each placement of an element that has no geometry of its own.
+func (l shapeLibrary) listPlacedShapes(id store.ID) []shape {
+	source := l.graphicsByID[id]
+	if len(source.placements) == 0 || source.faces != (faceTally{}) {
+		return []shape{l.getShape(id, 0)}
+	}
+	shapes := make([]shape, len(source.placements))
+	for index, placed := range source.placements {
+		shapes[index] = shape{bounds: geom.NewEmptyBox(), style: source.rootStyle}
+		shapes[index].addInstance(l.getShape(placed.id, 1), placed.transform)
+	}
+	return shapes
 }
 
 func (s *shape) addMesh(mesh *scene.Mesh) {

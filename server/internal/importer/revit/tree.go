@@ -22,19 +22,35 @@ type treeBuilder struct {
 	branchesByLevel map[int]map[string][]*scene.Node
 	// lostCount counts the elements of which nothing could be drawn, and partialCount those that lack a part.
 	lostCount, partialCount int
+	// unsavedRebarCount counts reinforcement without stored faces, which does not count as lost geometry.
+	unsavedRebarCount int
 }
 
-func (b *treeBuilder) addElement(id store.ID, elementShape shape) {
+func (b *treeBuilder) addElement(id store.ID, shapes shapeLibrary) {
+	element := b.model.ReadElement(id)
+	// A stair or railing that repeats on several storeys is one element, but belongs under each of their levels.
+	if !element.IsInstanceOf("StairsElement", "BaseRailing", "ContinuousRail") {
+		b.addComponent(id, element, shapes.getShape(id, 0))
+		return
+	}
+	for _, placed := range shapes.listPlacedShapes(id) {
+		b.addComponent(id, element, placed)
+	}
+}
+
+func (b *treeBuilder) addComponent(id store.ID, element store.Value, elementShape shape) {
 	if len(elementShape.nodes) == 0 {
 		if elementShape.isIncomplete {
 			b.lostCount++
+		} else if element.IsInstanceOf("Rebar", "RebarInSystem", "FabricSheet") {
+			b.unsavedRebarCount++
 		}
 		return
 	}
 	if elementShape.isIncomplete {
 		b.partialCount++
 	}
-	element, elementCategory := b.model.ReadElement(id), elementShape.style.category
+	elementCategory := elementShape.style.category
 	node := &scene.Node{Children: elementShape.nodes, SingleComponent: true, Color: cmp.Or(elementShape.style.color, elementCategory.color)}
 	node.Name, node.Properties = b.describer.describeElement(id, element, elementCategory.name)
 	b.nodes = append(b.nodes, node)
@@ -71,7 +87,12 @@ func (b *treeBuilder) reportLosses(faces faceTally, warnings *warning.List) erro
 		warnings.Add(warning.GeometrySkipped, "Left out %s that could not be drawn.", warning.FormatCount(b.lostCount, "element", "elements"))
 	}
 	if b.partialCount > 0 {
-		warnings.Add(warning.GeometrySkipped, "Left out some faces of %s.", warning.FormatCount(b.partialCount, "element", "elements"))
+		warnings.Add(warning.GeometrySkipped, "Left out %s of %s.",
+			warning.FormatCount(faces.skippedCount, "face", "faces"), warning.FormatCount(b.partialCount+b.lostCount, "element", "elements"))
+	}
+	if b.unsavedRebarCount > 0 {
+		warnings.Add(warning.GeometrySkipped, "Left out %s that the file stores without a solid shape.",
+			warning.FormatCount(b.unsavedRebarCount, "rebar set", "rebar sets"))
 	}
 	return nil
 }

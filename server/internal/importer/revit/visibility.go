@@ -22,9 +22,28 @@ var viewSettings = map[int64]int64{viewTypeSetting: viewType3D, detailLevelSetti
 
 // isNodeVisible reports whether a graphics node shows in an uncut, oblique 3D view at fine detail.
 func isNodeVisible(node store.Value) bool {
-	return node.Get("m_GInfo", "m_flags").Int()&hiddenNodeFlag == 0 &&
+	return !hasHiddenFlag(node) &&
 		node.Get("m_forbiddenTarget").Int()&allViewTargets != allViewTargets &&
 		evaluateConditions(node.Get("m_oConditions"))
+}
+
+// isFaceVisible is false for a face that was cut away entirely, and for reference faces such as the grid of a curtain
+// wall. A hidden face beside a visible one, such as the joint of two mullions, is kept because it closes the body.
+func isFaceVisible(face store.Value) bool {
+	loop := face.Get("m_pFirstLoop")
+	if loop.IsNull() || !hasHiddenFlag(face) {
+		return !loop.IsNull()
+	}
+	for _, adjacent := range loop.Get("m_next", "m_pFace").Items {
+		if !adjacent.IsNull() && !hasHiddenFlag(adjacent) {
+			return true
+		}
+	}
+	return false
+}
+
+func hasHiddenFlag(node store.Value) bool {
+	return node.Get("m_GInfo", "m_flags").Int()&hiddenNodeFlag != 0
 }
 
 // evaluateConditions requires every condition of a filter, except that the values listed for one setting are alternatives.
