@@ -2,12 +2,10 @@ package revit
 
 import (
 	"cmp"
-	"errors"
 
 	"cutaway/server/internal/geom"
 	"cutaway/server/internal/importer/revit/store"
 	"cutaway/server/internal/scene"
-	"cutaway/server/internal/surface"
 )
 
 // maxNodeDepth bounds the nesting of graphics nodes, and of families.
@@ -94,7 +92,7 @@ func (r *graphicsReader) addBody(body store.Value, color *scene.Color) {
 		if err == nil {
 			primitive.Color = cmp.Or(r.styles.colorsByMaterial[face.value.Get("m_renderStyleId").ID()], color)
 			mesh.Primitives = append(mesh.Primitives, primitive)
-		} else if !errors.Is(err, surface.ErrNoArea) {
+		} else {
 			r.faces.skippedCount++
 		}
 	}

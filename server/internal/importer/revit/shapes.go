@@ -15,6 +15,7 @@ import (
 
 // shape is graphics with its placements resolved.
 type shape struct {
+	id    store.ID
 	nodes []*scene.Node
 	// bounds encloses the nodes, though not tightly if one is rotated.
 	bounds geom.Box
@@ -26,11 +27,13 @@ type shape struct {
 type shapeLibrary struct {
 	graphicsByID map[store.ID]*graphics
 	shapesByID   map[store.ID]shape
+	// isDrawnByOwner holds the IDs whose graphics another element draws.
+	isDrawnByOwner map[store.ID]bool
 }
 
 // loadShapes triangulates the given elements, and once each the family types that they place.
 func loadShapes(ctx context.Context, document *store.Document, styles styleTable, ids []store.ID) (shapeLibrary, error) {
-	library := shapeLibrary{graphicsByID: map[store.ID]*graphics{}, shapesByID: map[store.ID]shape{}}
+	library := shapeLibrary{graphicsByID: map[store.ID]*graphics{}, shapesByID: map[store.ID]shape{}, isDrawnByOwner: map[store.ID]bool{}}
 	for len(ids) > 0 {
 		results := make([]*graphics, len(ids))
 		var group errgroup.Group
@@ -50,7 +53,7 @@ func loadShapes(ctx context.Context, document *store.Document, styles styleTable
 		for index, result := range results {
 			library.graphicsByID[ids[index]] = result
 			for _, placed := range result.placements {
-				placedIDs = append(placedIDs, placed.id)
+				placedIDs, library.isDrawnByOwner[placed.id] = append(placedIDs, placed.id), true
 			}
 		}
 		slices.Sort(placedIDs)
@@ -74,7 +77,7 @@ func (l shapeLibrary) getShape(id store.ID, depth int) shape {
 	}
 	l.shapesByID[id] = shape{isIncomplete: true} // What a cyclic placement gets.
 	source := l.graphicsByID[id]
-	result := shape{bounds: geom.NewEmptyBox(), style: source.rootStyle, isIncomplete: source.faces.skippedCount > 0}
+	result := shape{id: id, bounds: geom.NewEmptyBox(), style: source.rootStyle, isIncomplete: source.faces.skippedCount > 0}
 	for _, mesh := range source.meshes {
 		result.addMesh(mesh)
 	}
@@ -93,7 +96,7 @@ func (l shapeLibrary) listPlacedShapes(id store.ID) []shape {
 	}
 	shapes := make([]shape, len(source.placements))
 	for index, placed := range source.placements {
-		shapes[index] = shape{bounds: geom.NewEmptyBox(), style: source.rootStyle}
+		shapes[index] = shape{id: placed.id, bounds: geom.NewEmptyBox(), style: source.rootStyle}
 		shapes[index].addInstance(l.getShape(placed.id, 1), placed.transform)
 	}
 	return shapes

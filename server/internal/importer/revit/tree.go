@@ -26,15 +26,21 @@ type treeBuilder struct {
 	unsavedRebarCount int
 }
 
+// addElement adds an element as one component. A stair gives one per run, landing and support, and a stair or railing
+// that repeats on several storeys gives them for each storey.
 func (b *treeBuilder) addElement(id store.ID, shapes shapeLibrary) {
-	element := b.model.ReadElement(id)
-	// A stair or railing that repeats on several storeys is one element, but belongs under each of their levels.
-	if !element.IsInstanceOf("StairsElement", "BaseRailing", "ContinuousRail") {
+	switch element := b.model.ReadElement(id); {
+	case shapes.isDrawnByOwner[id]:
+	case element.IsInstanceOf("StairsElement"):
+		for _, part := range shapes.listPlacedShapes(id) {
+			b.addComponent(part.id, b.model.ReadElement(part.id), part)
+		}
+	case element.IsInstanceOf("BaseRailing", "ContinuousRail"):
+		for _, repeat := range shapes.listPlacedShapes(id) {
+			b.addComponent(id, element, repeat)
+		}
+	default:
 		b.addComponent(id, element, shapes.getShape(id, 0))
-		return
-	}
-	for _, placed := range shapes.listPlacedShapes(id) {
-		b.addComponent(id, element, placed)
 	}
 }
 
