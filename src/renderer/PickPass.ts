@@ -1,5 +1,5 @@
 import { Line3, MathUtils, Vector3, WebGLRenderTarget } from 'three';
-import { type Camera, type Point, unprojectPoint } from '@/domain/viewer/camera';
+import { type Camera, createSquare, type Point, unprojectPoint } from '@/domain/viewer/camera';
 import { toClippingPlane } from '@/domain/viewer/cutPlanes';
 import type { Scene } from '@/domain/viewer/scene';
 import type { PassRunner } from './PassRunner';
@@ -27,13 +27,7 @@ export class PickPass {
 
   pickSurface(scene: Scene, camera: Camera, point: Point): PickResult | null {
     const { passes, target } = this;
-    const region = {
-      x: point.x - SIDE_POINTS / 2,
-      y: point.y - SIDE_POINTS / 2,
-      width: SIDE_POINTS,
-      height: SIDE_POINTS,
-    };
-    setCameraUniforms(passes.uniforms, scene, camera, region);
+    setCameraUniforms(passes.uniforms, scene, camera, createSquare(point, SIDE_POINTS));
     passes.clearTarget(target);
     passes.drawModel('pick', 'surfaces');
     passes.renderer.readRenderTargetPixels(target, 0, 0, target.width, target.height, this.pixels);

@@ -1,6 +1,13 @@
 import { Line3, Vector3, WebGLRenderTarget } from 'three';
 import type { MeasurePoint } from '@/domain/review/measurement';
-import { type Camera, getDepth, getUnitsPerPoint, type Point, unprojectPoint } from '@/domain/viewer/camera';
+import {
+  type Camera,
+  createSquare,
+  getDepth,
+  getUnitsPerPoint,
+  type Point,
+  unprojectPoint,
+} from '@/domain/viewer/camera';
 import { type Scene, toDrawnPosition, toPackagePosition } from '@/domain/viewer/scene';
 import type { PassRunner } from './PassRunner';
 import { findCapPosition } from './PickPass';
@@ -31,13 +38,7 @@ export class SnapPass {
 
   snapPoint(scene: Scene, camera: Camera, point: Point): MeasurePoint | null {
     const { passes, target } = this;
-    const region = {
-      x: point.x - SIDE_POINTS / 2,
-      y: point.y - SIDE_POINTS / 2,
-      width: SIDE_POINTS,
-      height: SIDE_POINTS,
-    };
-    setCameraUniforms(passes.uniforms, scene, camera, region);
+    setCameraUniforms(passes.uniforms, scene, camera, createSquare(point, SIDE_POINTS));
     passes.uniforms.targetSize.value.set(target.width, target.height);
     passes.clearTarget(target);
     for (const { group, feature } of DRAWS) {

@@ -66,6 +66,10 @@ export function getCenter({ x, y, width, height }: Rectangle): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+export function createSquare(center: Point, side: number): Rectangle {
+  return { x: center.x - side / 2, y: center.y - side / 2, width: side, height: side };
+}
+
 /** Returns the world position at depth that appears at point. */
 export function unprojectPoint(camera: Camera, point: Point, depth: number): Vector3 {
   const { right, up, forward } = getBasis(camera.pose);
