@@ -4,6 +4,7 @@ import (
 	"cutaway/server/internal/cadpkg"
 	"cutaway/server/internal/importer/amf"
 	"cutaway/server/internal/importer/brep"
+	"cutaway/server/internal/importer/creo"
 	"cutaway/server/internal/importer/dae"
 	"cutaway/server/internal/importer/dgn"
 	"cutaway/server/internal/importer/dxf"
@@ -109,6 +110,10 @@ var formats = []format{
 		probe: nx.Probe, listReferences: nx.ListReferences, importScene: nx.Import,
 	},
 	{
+		name: "Creo", category: categoryNative, extensions: []string{"prt", "asm"}, dimension: cadpkg.Dimension3D,
+		probe: creo.Probe, listReferences: creo.ListReferences, importScene: creo.Import,
+	},
+	{
 		name: "glTF", category: categoryMesh, extensions: []string{"glb", "gltf"}, dimension: cadpkg.Dimension3D,
 		probe: gltf.Probe, listReferences: gltf.ListReferences, importScene: gltf.Import,
 	},
@@ -145,7 +150,10 @@ var formats = []format{
 		name: "X3D", category: categoryMesh, extensions: []string{"x3d", "x3dz"}, dimension: cadpkg.Dimension3D,
 		probe: x3d.Probe, listReferences: x3d.ListReferences, importScene: x3d.Import,
 	},
-	{name: "U3D", category: categoryMesh, extensions: []string{"u3d"}, dimension: cadpkg.Dimension3D, probe: u3d.Probe, importScene: u3d.Import},
+	{
+		name: "U3D", category: categoryMesh, extensions: []string{"u3d"}, dimension: cadpkg.Dimension3D,
+		probe: u3d.Probe, importScene: u3d.Import,
+	},
 	{
 		name: "COLLADA", category: categoryMesh, extensions: []string{"dae", "zae"}, dimension: cadpkg.Dimension3D,
 		requiredTools: []toolchain.Tool{toolchain.Assimp}, probe: dae.Probe, importScene: dae.Import,

@@ -69,7 +69,8 @@ type faceMesh struct {
 	// corners holds three vertex indices per triangle.
 	corners []int
 	// twins holds the opposite of each half-edge, or noTwin on the boundary.
-	twins []int
+	twins     []int
+	flipCount int
 }
 
 // normalInset moves the point at which a normal is taken towards the middle of the face, away from a pole.

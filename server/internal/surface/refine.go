@@ -128,7 +128,7 @@ func (m *faceMesh) splitTriangle(edge, vertex int) int {
 
 // restoreDelaunay flips the pending edges, and those that this affects, until each is locally Delaunay.
 func (m *faceMesh) restoreDelaunay(pending []int) {
-	for flipCount := 0; len(pending) > 0 && flipCount < maxFlipsPerVertex*len(m.vertices); {
+	for len(pending) > 0 && m.flipCount < maxFlipsPerVertex*len(m.vertices) {
 		edge := pending[len(pending)-1]
 		pending = pending[:len(pending)-1]
 		twin := m.twins[edge]
@@ -145,7 +145,7 @@ func (m *faceMesh) restoreDelaunay(pending []int) {
 		m.linkEdges(twin, m.twins[edgePrevious])
 		m.linkEdges(edgePrevious, twinPrevious)
 		pending = append(pending, edge, getNextEdge(edge), twin, getNextEdge(twin))
-		flipCount++
+		m.flipCount++
 	}
 }
 

@@ -1,0 +1,62 @@
+package psb
+
+import "math"
+
+// The ranges of the first byte of a float.
+const (
+	firstPositiveFloat       = 0x31
+	firstNegativeFloat       = 0x41
+	floatExponentCount       = 16
+	firstPositiveFloatPrefix = 0x52
+	firstNegativeFloatPrefix = 0xA5
+)
+
+// floatConstants are the known floats that take one byte.
+var floatConstants = map[uint64]float32{
+	0x00: 0, 0x06: 0.125, 0x09: 0.25, 0x0B: 1, 0x10: 2.125, 0x1B: -0.125, 0x20: -0.25, 0x25: -0.875, 0x28: -1,
+}
+
+// The common first two bytes of a float, each of which has a token.
+var (
+	positiveFloatPrefixes = [...]uint64{
+		0x3D2D, 0x3D4C, 0x3D56, 0x3D57, 0x3D61, 0x3D78, 0x3D79, 0x3D7F, 0x3D80, 0x3D83, 0x3D86, 0x3D87, 0x3D89, 0x3D8A, 0x3DF1, 0x3DFF,
+		0x3E00, 0x3E1D, 0x3E20, 0x3E21, 0x3E3B, 0x3E46, 0x3E80, 0x3E84, 0x3EA6, 0x3EAE, 0x3EC6, 0x3F08, 0x3F0A, 0x3F0B, 0x3F0C, 0x3F0D,
+		0x3F0E, 0x3F0F, 0x3F10, 0x3F17, 0x3F21, 0x3F57, 0x3F80, 0x3F94, 0x3F95, 0x3F98, 0x3F9A, 0x3FA1, 0x3FA2, 0x3FA3, 0x3FA4, 0x3FA5,
+		0x3FAE, 0x3FAF, 0x3FB0, 0x3FB4, 0x3FB6, 0x3FB7, 0x3FB8, 0x3FB9, 0x3FBB, 0x3FC9, 0x3FCA, 0x3FD0, 0x3FD2, 0x3FEA, 0x3FF4, 0x4000,
+		0x4004, 0x4006, 0x4007, 0x400A, 0x400D, 0x401B, 0x4020, 0x4023, 0x4037, 0x403F, 0x4049, 0x4050, 0x407A,
+	}
+	negativeFloatPrefixes = [...]uint64{
+		0xBCF5, 0xBD23, 0xBD56, 0xBD57, 0xBD61, 0xBD70, 0xBD75, 0xBD78, 0xBD79, 0xBD7F, 0xBD80, 0xBD83, 0xBD86, 0xBD87, 0xBD89, 0xBD8A,
+		0xBDFF, 0xBE00, 0xBE16, 0xBE20, 0xBE46, 0xBE48, 0xBE72, 0xBE80, 0xBE84, 0xBEB2, 0xBECF, 0xBEE4, 0xBEEA, 0xBEEE, 0xBEF5, 0xBF0A,
+		0xBF1C, 0xBF20, 0xBF27, 0xBF32, 0xBF46, 0xBF60, 0xBF66, 0xBF7A, 0xBF80, 0xBF85, 0xBF8A, 0xBF8E, 0xBF95, 0xBF98, 0xBF9A, 0xBF9E,
+		0xBFA2, 0xBFA5, 0xBFB2, 0xBFBB, 0xBFC9, 0xBFCC, 0xBFD8, 0xC01A, 0xC01B, 0xC087, 0xC089,
+	}
+)
+
+// readFloatBits returns NaN for a token whose length is known but whose value is not.
+func (p *parser) readFloatBits() uint32 {
+	switch token := uint64(p.ReadUint8()); {
+	case token < firstPositiveFloat:
+		if constant, found := floatConstants[token]; found {
+			return math.Float32bits(constant)
+		}
+	case token < firstNegativeFloat:
+		return uint32(p.appendBytes(0x38+token-firstPositiveFloat, 3))
+	case token < firstNegativeFloat+floatExponentCount:
+		return uint32(p.appendBytes(0xB8+token-firstNegativeFloat, 3))
+	case token-firstPositiveFloatPrefix < uint64(len(positiveFloatPrefixes)):
+		return uint32(p.appendBytes(positiveFloatPrefixes[token-firstPositiveFloatPrefix], 2))
+	case token-firstNegativeFloatPrefix < uint64(len(negativeFloatPrefixes)):
+		return uint32(p.appendBytes(negativeFloatPrefixes[token-firstNegativeFloatPrefix], 2))
+	case token < firstNegativeFloatPrefix:
+		p.Skip(2)
+	case token >= escapedByte && token <= fourBytes:
+		byteCount := int(token-escapedByte) + 1
+		return uint32(p.appendBytes(0, byteCount)) << (32 - 8*byteCount)
+	case token == repeatingBytes:
+		return uint32(repeatLastByte(p.appendBytes(0, 3)) >> 32)
+	default:
+		p.Failf("float starts with token %#x", token)
+	}
+	return math.Float32bits(float32(math.NaN()))
+}
