@@ -7,7 +7,9 @@ import { capturePicture, measureRegion } from './support/viewerPicture';
 async function showPropertiesOf(page: Page, componentName: string) {
   await getButton(page, 'Tree').tap();
   await page.getByPlaceholder('Search components').fill(componentName);
-  await getButton(page, new RegExp(`^${componentName}`)).first().tap();
+  await getButton(page, new RegExp(`^${componentName}`))
+    .first()
+    .tap();
   await getButton(page, 'Properties').tap();
   return page.getByRole('group', { name: 'Properties' });
 }
