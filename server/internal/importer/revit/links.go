@@ -54,6 +54,7 @@ func addLinks(ctx context.Context, source importer.Source, links []link, result 
 		if nodesByFile[file] == nil {
 			nodesByFile[file] = source.ImportNode(ctx, file, scene.Foot, &result.Warnings)
 		}
-		result.Roots = append(result.Roots, &scene.Node{Name: file.Stem(), Transform: &linked.transform, Children: []*scene.Node{nodesByFile[file]}})
+		placed := &scene.Node{Name: file.Stem(), Transform: &linked.transform, Children: []*scene.Node{nodesByFile[file]}}
+		result.Roots = append(result.Roots, placed)
 	}
 }

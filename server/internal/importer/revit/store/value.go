@@ -3,6 +3,7 @@ package store
 import (
 	"encoding/binary"
 	"math"
+	"slices"
 
 	"cutaway/server/internal/binread"
 	"cutaway/server/internal/geom"
@@ -34,10 +35,8 @@ func (v Value) IsInstanceOf(classNames ...string) bool { return v.dataType.inher
 
 func (t *dataType) inheritsFrom(classNames []string) bool {
 	for class := t; class != nil; class = class.parent {
-		for _, className := range classNames {
-			if class.className == className {
-				return true
-			}
+		if slices.Contains(classNames, class.className) {
+			return true
 		}
 	}
 	return false

@@ -144,8 +144,9 @@ type recordEncoder struct {
 func (s *schema) encodeRecord(root *Object) []byte {
 	encoder := recordEncoder{schema: s, queue: []*Object{root}}
 	data := encode(s.getTag(root.Lineage))
-	for index := 0; index < len(encoder.queue); index++ {
-		object := encoder.queue[index]
+	for writtenCount := 0; writtenCount < len(encoder.queue); { // Writing an object may queue more.
+		object := encoder.queue[writtenCount]
+		writtenCount++
 		examples := s.examplesByLineage[object.Lineage]
 		for _, name := range slices.Sorted(maps.Keys(examples)) {
 			value, isSet := object.Fields[name]
