@@ -13,8 +13,12 @@ import (
 	"cutaway/server/internal/surface"
 )
 
-// maxSkippedFaceShare is the share of unreadable faces beyond which a part is not worth showing.
-const maxSkippedFaceShare = 0.25
+const (
+	// maxSkippedFaceShare is the share of unreadable faces beyond which a part is not worth showing.
+	maxSkippedFaceShare = 0.25
+	// cosmeticQuiltFlag marks the cylinder of a cosmetic thread, which is an annotation.
+	cosmeticQuiltFlag = 0x200
+)
 
 // partGeometry is the visible solids and quilts (open surfaces) of a part.
 type partGeometry struct {
@@ -33,7 +37,7 @@ func triangulateBodies(ctx context.Context, table, model *psb.Node) (partGeometr
 	var result partGeometry
 	var faceError error
 	for _, face := range faces {
-		switch owner := bodies[bodiesByFace[face.ID]]; {
+		switch owner := bodies[bodiesByFace[face.StoredID]]; {
 		case owner.Hidden || errors.Is(face.Err, surface.ErrNoArea):
 		case face.Err != nil:
 			result.skippedFaceCount, faceError = result.skippedFaceCount+1, face.Err
@@ -54,28 +58,34 @@ func triangulateBodies(ctx context.Context, table, model *psb.Node) (partGeometr
 }
 
 // listBodies returns empty bodies, and the index of the body of each face. The faces of each stored body form a linked
-// list. The first body takes all other faces: it is the solid of a part from before Creo 7, which stores no bodies.
+// list, which an omitted face interrupts, and recent faces also name their body. The first body takes all other faces:
+// it is the solid of a part from before Creo 7, which stores no bodies.
 func listBodies(table *psb.Node, colors map[int]*scene.Color, isHidden map[modelItem]bool) ([]*scene.Node, map[int]int) {
-	nextFaces := map[int]int{}
+	nextFaces, facesByOwner := map[int]int{}, map[int][]int{}
 	for _, face := range table.Find("srf_array").Children() {
-		nextFaces[face.GetInt("geom_id")] = face.GetInt("next_geom_ptr")
+		id, ownerID := face.GetInt("geom_id"), face.GetInt("topol_ref_data", "list_id")
+		nextFaces[id], facesByOwner[ownerID] = face.GetInt("next_geom_ptr"), append(facesByOwner[ownerID], id)
 	}
 	bodies, bodiesByFace := []*scene.Node{{Name: "Solid", Mesh: &scene.Mesh{}}}, map[int]int{}
-	addBody := func(stored *psb.Node, body *scene.Node) {
+	addBody := func(stored *psb.Node, bodyID int, name string, hidden bool) {
 		for id := stored.GetInt("first_geom_ptr"); id != 0 && bodiesByFace[id] == 0; id = nextFaces[id] {
 			bodiesByFace[id] = len(bodies)
 		}
-		body.Mesh, bodies = &scene.Mesh{}, append(bodies, body)
+		for _, id := range facesByOwner[bodyID] {
+			bodiesByFace[id] = len(bodies)
+		}
+		delete(facesByOwner, bodyID)
+		bodies = append(bodies, &scene.Node{Name: name, Color: colors[bodyID], Hidden: hidden, Mesh: &scene.Mesh{}})
 	}
 	for index, stored := range table.Find("body_array").Children() {
 		id := stored.GetInt("body_id")
-		addBody(stored, &scene.Node{Name: fmt.Sprintf("Body %d", index+1), Color: colors[id], Hidden: isHidden[modelItem{bodyItemType, id}]})
+		addBody(stored, id, fmt.Sprintf("Body %d", index+1), isHidden[modelItem{bodyItemType, id}])
 	}
 	for index, stored := range table.Find("qlt_array").Children() {
 		// A quilt that a feature has used up still names faces, which now belong to that feature's result.
 		if id := stored.GetInt("quilt_id"); stored.GetInt("used_by_feat_id") <= 0 {
 			hidden := isHidden[modelItem{quiltItemType, id}] || isHidden[modelItem{featureItemType, stored.GetInt("feat_id")}]
-			addBody(stored, &scene.Node{Name: fmt.Sprintf("Quilt %d", index+1), Color: colors[id], Hidden: hidden})
+			addBody(stored, id, fmt.Sprintf("Quilt %d", index+1), hidden || stored.GetInt("attr")&cosmeticQuiltFlag != 0)
 		}
 	}
 	return bodies, bodiesByFace

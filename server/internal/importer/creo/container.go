@@ -19,11 +19,12 @@ const (
 
 // The sections that the importer reads.
 const (
-	unitsSection    = "BasicText"
-	geometrySection = "VisibGeom"
-	displaySection  = "SolidPrimdata"
-	partSection     = "NeuPrtSld"
-	assemblySection = "NeuAsmSld"
+	unitsSection      = "BasicText"
+	geometrySection   = "VisibGeom"
+	displaySection    = "SolidPrimdata"
+	partSection       = "NeuPrtSld"
+	assemblySection   = "NeuAsmSld"
+	componentsSection = "FeatDefsCmp"
 )
 
 // container holds the sections of a part or an assembly, keyed by name.

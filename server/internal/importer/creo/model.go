@@ -9,6 +9,7 @@ import (
 
 	"cutaway/server/internal/geom"
 	"cutaway/server/internal/importer"
+	"cutaway/server/internal/importer/creo/geometry"
 	"cutaway/server/internal/importer/creo/psb"
 	"cutaway/server/internal/scene"
 	"cutaway/server/internal/warning"
@@ -28,7 +29,8 @@ type model struct {
 
 // member is a component of an assembly.
 type member struct {
-	name string
+	featureID int
+	name      string
 	// fileName is that of the generic model if the member is an instance of a family table.
 	fileName         string
 	isFamilyInstance bool
@@ -45,12 +47,26 @@ func readMembers(assembly *psb.Node) []member {
 		familyName := cmp.Or(stored.GetText("family_name"), name)
 		members = append(members, member{
 			name: strings.ToLower(name), fileName: strings.ToLower(familyName) + extension, isFamilyInstance: familyName != name,
-			transform: geom.Matrix{
+			featureID: stored.GetInt("id"), transform: geom.Matrix{
 				XAxis: stored.GetVector("e1"), YAxis: stored.GetVector("e2"), ZAxis: stored.GetVector("e3"), Origin: stored.GetVector("origin"),
 			},
 		})
 	}
 	return members
+}
+
+// readPlacements returns the assembled position of each component, keyed by feature ID. The transform of a member is the
+// position in which it was last shown, which may be exploded. Wildfire assemblies have only the latter.
+func readPlacements(sections container) map[int]geom.Matrix {
+	features, _ := sections.parseSection(componentsSection) // The features before an error are still valid.
+	placements := map[int]geom.Matrix{}
+	for _, feature := range features.Find("feat_defs_1000").Children() {
+		if placement := feature.Find("place_rec_ptr"); len(placement.GetVectors("local_sys")) == 4 {
+			frame := geometry.ReadFrame(placement) // Its scale converts the unit that the component had at the time.
+			placements[feature.GetInt("id")] = frame.Multiply(geom.NewUniformScale(1 / frame.XAxis.Length()))
+		}
+	}
+	return placements
 }
 
 // loader reads each file of an assembly once.
@@ -77,7 +93,9 @@ func (l *loader) loadModel(ctx context.Context, file importer.File) (*model, err
 	loaded := &model{node: &scene.Node{Name: file.Stem()}, unit: readUnit(sections)}
 	description := assembly.Find("neut_assem", "assem_top")
 	if description != nil {
+		placements := readPlacements(sections)
 		for _, component := range readMembers(assembly) {
+			component.transform = cmp.Or(placements[component.featureID], component.transform)
 			l.addMember(ctx, file, loaded, component)
 		}
 	} else {

@@ -11,8 +11,8 @@ import (
 
 const ellipseType = 30
 
-// readFrame reads a local coordinate system: a rotation whose columns are the axes, and then the origin.
-func readFrame(owner *psb.Node) geom.Matrix {
+// ReadFrame reads a local coordinate system: a rotation whose columns are the axes, and then the origin.
+func ReadFrame(owner *psb.Node) geom.Matrix {
 	rows := owner.GetVectors("local_sys")
 	if len(rows) != 4 {
 		return geom.Identity()
@@ -44,7 +44,7 @@ func readProfile(stored *psb.Node) (surface.Curve, error) {
 			Center: stored.GetVector("center"), XAxis: stored.GetVector("x_vec").Scale(radius), YAxis: stored.GetVector("y_vec").Scale(radius),
 		}
 	case kind == "conic" && stored.GetInt("type") == ellipseType:
-		frame := readFrame(stored)
+		frame := ReadFrame(stored)
 		segment.Curve = surface.Ellipse{
 			Center: frame.Origin, XAxis: frame.XAxis.Scale(stored.GetNumber("c1")), YAxis: frame.YAxis.Scale(stored.GetNumber("c2")),
 		}

@@ -154,11 +154,7 @@ func (u edgeUse) getEnd(isLeaving bool) (*corner, surface.UV) {
 
 // traceLoops follows the edges of each contour, and joins the ends that meet.
 func (f *face) traceLoops(edges map[int]*edge) error {
-	for _, contour := range f.stored.Children() {
-		if contour.Find("frst_cntr_crv_hdr_ptr") == nil {
-			continue
-		}
-		firstEdgeID := contour.GetInt("frst_cntr_crv_hdr_ptr")
+	for _, firstEdgeID := range f.firstEdgeIDs {
 		var loop []edgeUse
 		for edgeID := firstEdgeID; ; {
 			use, found := f.selectSide(edges[edgeID], loop)

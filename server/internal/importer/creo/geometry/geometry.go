@@ -24,11 +24,16 @@ const (
 	minParameterGap = 1e-2
 	// maxOutlineExcess is how far a face may leave its stored bounding box, as a share of the box's diagonal.
 	maxOutlineExcess = 0.25
+
+	straightEdgeType    = 1
+	trimmedBoundaryType = 0
 )
 
 // Face is the result for one face.
 type Face struct {
-	ID        int
+	ID int
+	// StoredID is the face whose record describes this one. It differs from ID for a face that the table omits.
+	StoredID  int
 	Primitive scene.Primitive
 	Err       error
 }
@@ -37,20 +42,22 @@ type face struct {
 	Face
 	stored  *psb.Node
 	surface surface.Surface
-	loops   [][]edgeUse
+	// firstEdgeIDs holds one edge of each loop.
+	firstEdgeIDs []int
+	loops        [][]edgeUse
 }
 
-// TriangulateFaces returns the bounded faces in the geometry table of a part. Datum planes have no boundary.
+// TriangulateFaces returns the faces in the geometry table of a part.
 func TriangulateFaces(ctx context.Context, table *psb.Node) ([]Face, error) {
 	var faces []*face
 	facesByID := map[int]*face{}
 	for _, stored := range table.Find("srf_array").Children() {
-		current := &face{Face: Face{ID: stored.GetInt("geom_id")}, stored: stored}
-		if len(stored.Find("frst_cntr_ptr").Children()) > 0 {
-			current.surface, current.Err = readSurface(stored.Find("srf_prim_ptr"))
-			faces, facesByID[current.ID] = append(faces, current), current
+		current := readFace(stored)
+		if facesByID[stored.GetInt("geom_id")] = current; current != nil {
+			faces = append(faces, current)
 		}
 	}
+	faces = append(faces, addOmittedFaces(table, facesByID)...)
 	edges := readEdges(table, facesByID)
 	for _, current := range faces {
 		if current.Err == nil {
@@ -76,6 +83,45 @@ func TriangulateFaces(ctx context.Context, table *psb.Node) ([]Face, error) {
 	return results, group.Wait()
 }
 
+// readFace returns nil for a construction surface, such as a datum plane.
+func readFace(stored *psb.Node) *face {
+	id := stored.GetInt("geom_id")
+	result := &face{Face: Face{ID: id, StoredID: id}, stored: stored}
+	for _, contour := range stored.Children() {
+		if firstEdge := contour.Find("frst_cntr_crv_hdr_ptr"); firstEdge != nil {
+			result.firstEdgeIDs = append(result.firstEdgeIDs, firstEdge.GetInt())
+		}
+	}
+	if len(result.firstEdgeIDs) == 0 || stored.GetInt("boundary_type") != trimmedBoundaryType {
+		return nil
+	}
+	result.surface, result.Err = readSurface(stored.Find("srf_prim_ptr"))
+	return result
+}
+
+// addOmittedFaces adds and returns the faces that only edges name. Creo splits a cylinder in two halves, and may store
+// only one. The other has the same surface, and meets it at straight edges.
+func addOmittedFaces(table *psb.Node, facesByID map[int]*face) []*face {
+	var added []*face
+	for _, stored := range table.Find("crv_array").Children() {
+		ids := [2]int{stored.GetInt("crv_hdr_geom_ptr[0]"), stored.GetInt("crv_hdr_geom_ptr[1]")}
+		for index, id := range ids {
+			_, isKnown := facesByID[id]
+			sibling := facesByID[ids[1-index]]
+			if id <= 0 || isKnown || sibling == nil || stored.GetInt("type") != straightEdgeType {
+				continue
+			}
+			half := *sibling
+			half.ID, half.firstEdgeIDs = id, []int{stored.GetInt("crv_id")}
+			if _, isRevolved := half.surface.(surface.Revolved); !isRevolved {
+				half.Err = fmt.Errorf("face %d has no stored surface", id)
+			}
+			added, facesByID[id] = append(added, &half), &half
+		}
+	}
+	return added
+}
+
 func (f *face) triangulate() (scene.Primitive, error) {
 	tolerance := surface.UV{}
 	if limits := f.stored.GetNumbers("envlp"); len(limits) == 4 {
@@ -95,7 +141,7 @@ func (f *face) triangulate() (scene.Primitive, error) {
 // checkOutline detects a surface that was evaluated wrongly.
 func (f *face) checkOutline(positions []geom.Vec3) error {
 	corners := f.stored.GetVectors("outline")
-	if len(corners) != 2 {
+	if len(corners) != 2 || f.ID != f.StoredID {
 		return nil
 	}
 	outline := geom.Box{Min: corners[0], Max: corners[1]}

@@ -17,7 +17,7 @@ func (f surfaceFunc) Evaluate(uv surface.UV) geom.Vec3 { return f(uv) }
 
 // readSurface returns a surface with the parametrization that PTC documents under "Geometry Representations".
 func readSurface(stored *psb.Node) (surface.Surface, error) {
-	frame := readFrame(stored)
+	frame := ReadFrame(stored)
 	switch stored.Variant() {
 	case "plane":
 		return surface.Plane{Origin: frame.Origin, XAxis: frame.XAxis, YAxis: frame.YAxis}, nil

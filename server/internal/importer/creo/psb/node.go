@@ -20,14 +20,6 @@ func (n *Node) Variant() string {
 	return n.field.variant
 }
 
-// Name returns the field name, without its variant.
-func (n *Node) Name() string {
-	if n == nil {
-		return ""
-	}
-	return n.field.name
-}
-
 // Children returns the members of a structure, or the elements of an array.
 func (n *Node) Children() []*Node {
 	if n == nil {
