@@ -24,3 +24,11 @@ func ImportSplit(ctx context.Context, source importer.Source) (*scene.Scene, err
 	session.maxFaceCount = 4
 	return session.importSource(ctx)
 }
+
+// CountPieces returns the number of distinct pieces that Open CASCADE would be given under a body size limit.
+func CountPieces(ctx context.Context, source importer.Source, data []byte, maxBodyBytes int) (int, error) {
+	session := NewSession(source)
+	session.maxBodyBytes = maxBodyBytes
+	_, err := session.AddText(ctx, source.File, data)
+	return len(session.splitLargeBodies(groupEqualBodies(session.bodies, 1))), err
+}

@@ -35,13 +35,11 @@ type mesher struct {
 // meshBodies gives each body's node its mesh. A body that crashes or stalls Open CASCADE is left out with a warning.
 func (s *Session) meshBodies(ctx context.Context) error {
 	run := &mesher{Session: s}
-	var pieces []*body
 	for _, current := range s.bodies {
 		current.resolveColors()
 		current.offset = calculateOffset(current)
-		pieces = append(pieces, splitBody(current, s.maxFaceCount)...)
 	}
-	groups := groupEqualBodies(pieces, s.workerCount)
+	groups := s.splitLargeBodies(groupEqualBodies(s.bodies, s.workerCount))
 	for _, group := range groups {
 		run.totalBytes += group.byteCount
 	}

@@ -118,3 +118,12 @@ func TestConverterThatStallsOnEveryBodyTimesOut(t *testing.T) {
 
 	importertest.RequireFailure(t, failure.ConversionTimeout, err)
 }
+
+func TestBodyWithFewFacesIsSplitByItsByteCount(t *testing.T) {
+	data := steptest.BuildBoxPart("Block", geom.NewVec3(10, 20, 30))
+
+	actual, err := step.CountPieces(t.Context(), importertest.NewSource(t, "", nil), data, 1000)
+
+	require.NoError(t, err)
+	assert.Equal(t, 6, actual)
+}

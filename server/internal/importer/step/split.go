@@ -8,14 +8,30 @@ import (
 	"cutaway/server/internal/scene"
 )
 
-// splitBody returns whole as the pieces to mesh: itself, or runs of maxFaceCount/2 of its faces if it has more than
-// maxFaceCount. Open CASCADE reads a body on one thread, in more than linear time.
-func splitBody(whole *body, maxFaceCount int) []*body {
-	faces := listFaces(whole.item)
-	// The faces of a void are reversed by their shell, which a piece does not carry.
-	if len(faces) <= maxFaceCount || whole.item.Type() == "BREP_WITH_VOIDS" {
-		return []*body{whole}
+// splitLargeBodies replaces each body that exceeds maxFaceCount or maxBodyBytes with pieces of about half that limit.
+// Open CASCADE reads a body on one thread, in more than linear time.
+func (s *Session) splitLargeBodies(groups []*bodyGroup) []*bodyGroup {
+	var wholeGroups []*bodyGroup
+	var pieces []*body
+	for _, group := range groups {
+		item := group.bodies[0].item
+		faceCount := len(listFaces(item))
+		isLarge := faceCount > s.maxFaceCount || (faceCount > 1 && group.byteCount > s.maxBodyBytes)
+		// The faces of a void are reversed by their shell, which a piece does not carry.
+		if !isLarge || item.Type() == "BREP_WITH_VOIDS" {
+			wholeGroups = append(wholeGroups, group)
+			continue
+		}
+		facesPerPiece := max(1, min(s.maxFaceCount, faceCount*s.maxBodyBytes/group.byteCount)/2)
+		for _, whole := range group.bodies {
+			pieces = append(pieces, splitBody(whole, facesPerPiece)...)
+		}
 	}
+	return append(wholeGroups, groupEqualBodies(pieces, s.workerCount)...)
+}
+
+func splitBody(whole *body, facesPerPiece int) []*body {
+	faces := listFaces(whole.item)
 	bounds := geom.NewEmptyBox()
 	for _, face := range faces {
 		bounds = bounds.Extend(readFirstVertex(face))
@@ -24,7 +40,7 @@ func splitBody(whole *body, maxFaceCount int) []*body {
 	for _, entry := range whole.faceColors {
 		colorsByFace[entry.face] = entry
 	}
-	for run := range slices.Chunk(faces, maxFaceCount/2) {
+	for run := range slices.Chunk(faces, facesPerPiece) {
 		piece := &body{
 			node: &scene.Node{}, space: whole.space, offset: whole.offset,
 			faces: run, diagonal: bounds.Size().Length() * float64(whole.space.unit),

@@ -57,6 +57,7 @@ type Session struct {
 	workerCount   int
 	minShardBytes int
 	maxFaceCount  int
+	maxBodyBytes  int
 	// shardTimeout is allowed for every shard, and again for each MiB of it.
 	shardTimeout time.Duration
 }
@@ -70,6 +71,7 @@ func NewSession(source importer.Source) *Session {
 		workerCount:   runtime.GOMAXPROCS(0),
 		minShardBytes: 128 << 10,
 		maxFaceCount:  2000,
+		maxBodyBytes:  2 * maxShardBytes,
 		shardTimeout:  time.Minute,
 	}
 }
