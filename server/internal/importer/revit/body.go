@@ -32,28 +32,13 @@ type bodyFace struct {
 type edge struct {
 	uvsBySide [2][]surface.UV
 	positions []geom.Vec3
-	ends      [2]*corner
-}
-
-// corner is a set, in a union-find forest, of the edge ends that meet at a vertex.
-type corner struct {
-	position geom.Vec3
-	parent   *corner
-}
-
-func (c *corner) findRoot() *corner {
-	for ; c.parent != nil; c = c.parent {
-		if c.parent.parent != nil {
-			c.parent = c.parent.parent
-		}
-	}
-	return c
+	ends      [2]*surface.Corner
 }
 
 // coedge is the use of an edge by one face.
 type coedge struct {
 	vertices   []surface.Vertex
-	start, end *corner
+	start, end *surface.Corner
 }
 
 func (c *coedge) reverse() {
@@ -152,7 +137,7 @@ func readEdge(use edgeSide, carrier surface.Surface) *edge {
 		addPoint(point)
 	}
 	addPoint(endPoints.GetItem(1))
-	result.ends = [2]*corner{{position: result.positions[0]}, {position: result.positions[len(result.positions)-1]}}
+	result.ends = surface.NewCorners(result.positions)
 	return result
 }
 
@@ -170,9 +155,7 @@ func chainCoedges(loop []coedge) {
 		if next != first && measureDistance(joint, next.getLastVertex()) < measureDistance(joint, next.getFirstVertex()) {
 			next.reverse()
 		}
-		if end, start := loop[index].end.findRoot(), next.start.findRoot(); end != start {
-			start.parent = end
-		}
+		loop[index].end.Join(next.start)
 	}
 }
 
@@ -195,10 +178,10 @@ func (f bodyFace) triangulate() (scene.Primitive, error) {
 	for _, loop := range f.loops {
 		var vertices []surface.Vertex
 		for index, use := range loop {
-			vertices = append(vertices, surface.Vertex{UV: use.getFirstVertex().UV, Position: use.start.findRoot().position})
+			vertices = append(vertices, surface.Vertex{UV: use.getFirstVertex().UV, Position: use.start.Position()})
 			vertices = append(vertices, use.vertices[1:len(use.vertices)-1]...)
 			if last := use.getLastVertex(); measureUVDistance(last, loop[(index+1)%len(loop)].getFirstVertex()) > minPoleGap {
-				vertices = append(vertices, surface.Vertex{UV: last.UV, Position: use.end.findRoot().position})
+				vertices = append(vertices, surface.Vertex{UV: last.UV, Position: use.end.Position()})
 			}
 		}
 		trimmed.Loops = append(trimmed.Loops, vertices)
