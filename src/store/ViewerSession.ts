@@ -1,4 +1,4 @@
-import { MathUtils, type Vector3 } from 'three';
+import { MathUtils, Vector2, Vector3 } from 'three';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Manifest, UpAxis } from '@/domain/manifest';
 import { createViewPose, getImmediateChanges, interpolateViewState } from '@/domain/review/modelView';
@@ -8,6 +8,7 @@ import { addCutPlane, createCutPlane, type CutAxis } from '@/domain/viewer/cutPl
 import { isTooSmallToWalk } from '@/domain/viewer/firstPerson';
 import { STANDARD_VIEWS, type StandardView } from '@/domain/viewer/orbit';
 import { createScene, getComponentBoxes, type Scene, updateScene } from '@/domain/viewer/scene';
+import { findStoreyArea } from '@/domain/viewer/storeyArea';
 import { Transition } from '@/domain/viewer/Transition';
 import {
   createSessionState,
@@ -171,12 +172,13 @@ export class ViewerSession {
     this.viewport.rig.standAt(position);
   }
 
-  /** Stands on the floor at elevation, or on the model's bottom for null. From outside the model, it moves inside. */
+  /** Stands on the floor at elevation, or on the model's bottom for null. From outside a storey, it moves inside. */
   standOnFloor(floorElevation: number | null): void {
     this.updateState({ floorElevation });
-    const { bounds, center } = this.scene.space;
-    const eye = getEye(this.viewport.rig.settledCamera.pose).setZ(center.z);
-    this.viewport.rig.standAt(floorElevation === null || bounds.containsPoint(eye) ? eye : center);
+    const eye = getEye(this.viewport.rig.settledCamera.pose);
+    const area = floorElevation === null ? null : findStoreyArea(this.scene, floorElevation);
+    const { x, y } = !area || area.containsPoint(new Vector2(eye.x, eye.y)) ? eye : area.getCenter(new Vector2());
+    this.viewport.rig.standAt(new Vector3(x, y));
   }
 
   /** Cut planes and the walk floor are in world coordinates, so they do not survive a change of the up axis. */
