@@ -11,7 +11,8 @@ var symbol = dxftest.NewPen("0")
 
 func defineSymbols(file *dxftest.File) {
 	file.AddBlock("Door", symbol.Rectangle(0, 0, 40, 1000), symbol.Arc(0, 0, 1000, 0, 90))
-	file.AddBlock("Window", symbol.Rectangle(0, 0, 1000, wallThickness), symbol.Rectangle(0, 120, 500, 60), symbol.Rectangle(500, 120, 500, 60))
+	file.AddBlock("Window",
+		symbol.Rectangle(0, 0, 1000, wallThickness), symbol.Rectangle(0, 120, 500, 60), symbol.Rectangle(500, 120, 500, 60))
 	file.AddBlock("Chair", drawRoundedRectangle(0, 0, 400, 400, 80), symbol.Line(0, 90, 400, 90))
 	file.AddBlock("Light", symbol.Circle(0, 0, 140), symbol.Line(-200, -200, 200, 200), symbol.Line(-200, 200, 200, -200))
 	file.AddBlock("Sofa",
@@ -28,7 +29,8 @@ func defineSymbols(file *dxftest.File) {
 		symbol.Rectangle(1450, 0, 420, 180), symbol.Entity("ELLIPSE", "AcDbEllipse", 10, 1660, 20, 440, 11, 0, 21, 260, 40, 0.72),
 		symbol.Rectangle(0, 1650, 440, 700), symbol.Entity("ELLIPSE", "AcDbEllipse", 10, 230, 20, 2000, 11, 0, 21, 250, 40, 0.6))
 
-	stair := []string{symbol.Rectangle(0, 0, 950, 2900), symbol.Line(475, 120, 475, 2600), symbol.Hatch(nil, []float64{475, 2800, 400, 2600, 550, 2600})}
+	arrowhead := symbol.Hatch(nil, []float64{475, 2800, 400, 2600, 550, 2600})
+	stair := []string{symbol.Rectangle(0, 0, 950, 2900), symbol.Line(475, 120, 475, 2600), arrowhead}
 	for y := 240.0; y < 2800; y += 240 {
 		stair = append(stair, symbol.Line(0, y, 950, y))
 	}

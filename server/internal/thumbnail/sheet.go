@@ -19,7 +19,7 @@ const (
 	// A line of weight w millimetres is minLineWidth + w*lineWidthPerWeight wide.
 	minLineWidth       = 1
 	lineWidthPerWeight = 2
-	maxSheetPointCount = 200_000
+	maxSheetPointCount = 150_000
 )
 
 // Colours are moved into this range of luma, in which they stand out from both a dark and a light background.
@@ -34,8 +34,8 @@ const (
 func RenderSheet(sheet drawing.Sheet) image.Image {
 	size, center := sheet.FitBounds.Size(), sheet.FitBounds.Center()
 	scale := min((Width-2*sheetMargin)/size.X, (Height-2*sheetMargin)/size.Y)
-	camera := drawing.Affine{XAxis: drawing.Point{X: scale}, YAxis: drawing.Point{Y: -scale}, Origin: drawing.Point{X: Width / 2, Y: Height / 2}}
-	camera = camera.Translate(-center.X, -center.Y)
+	flip := drawing.Affine{XAxis: drawing.Point{X: scale}, YAxis: drawing.Point{Y: -scale}}
+	camera := drawing.Identity.Translate(Width/2, Height/2).Multiply(flip).Translate(-center.X, -center.Y)
 
 	var shapes []*drawing.Shape
 	for _, shape := range sheet.Shapes {

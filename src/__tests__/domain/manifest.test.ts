@@ -7,9 +7,11 @@ import { createTableManifest, TABLE_MANIFEST } from '../support/viewerFixtures';
 
 const matchesSchema = new Ajv().compile(schema);
 const flatManifest = { ...TABLE_MANIFEST, dimension: '2d', components: [], levels: [] };
+const layoutSheet = PLAN_MANIFEST.sheets[1];
+const bounds = [0, 0, 420, 297];
 const drawingManifest = {
   ...flatManifest,
-  sheets: [PLAN_MANIFEST.sheets[1]],
+  sheets: [{ ...layoutSheet, bounds, fitBounds: bounds, tiles: [{ ...layoutSheet.tiles[0], bounds }] }],
   layers: [{ name: 'Walls', visible: true, color: '#ff0000' }],
 };
 const documentManifest = { ...flatManifest, documentPath: 'document.pdf', sheets: [{ name: 'Page 1' }] };

@@ -16,7 +16,7 @@ export class TileCache {
   private readonly entries = new Map<Tile, Promise<LoadedTile>>();
   private pointCount = 0;
 
-  constructor(private readonly source: PackageSource) {}
+  constructor(private readonly source: Pick<PackageSource, 'readText'>) {}
 
   loadTiles(tiles: Tile[]): Promise<LoadedTile[]> {
     const loadedTiles = Promise.all(tiles.map(tile => this.loadTile(tile)));

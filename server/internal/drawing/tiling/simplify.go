@@ -19,19 +19,20 @@ const (
 // Simplify returns polylines and polygons that look like shapes, with at most maxPointCount points, and the tolerance
 // that this took. It is at least minTolerance.
 func Simplify(shapes []*drawing.Shape, minTolerance float64, maxPointCount int) ([]*drawing.Shape, float64) {
-	bounds := drawing.CalculateBounds(shapes)
+	bounds, pointCount := drawing.CalculateBounds(shapes), countPoints(shapes)
 	s := simplifier{
-		origin:       bounds.Min,
-		tolerance:    max(minTolerance, 1e-12),
-		drawnLines:   map[lineKey]struct{}{},
+		origin: bounds.Min,
+		// A tolerance that is too fine for so many points would only waste an attempt.
+		tolerance:    max(minTolerance, bounds.LongSide()*minToleranceFraction*float64(min(pointCount/maxPointCount, 32)), 1e-12),
+		drawnLines:   make(map[lineKey]struct{}, min(pointCount, maxPointCount)/2),
 		strokeStyles: map[*drawing.Style]*drawing.Style{},
 	}
 	for {
 		shapeCount := s.addShapes(shapes, maxPointCount)
-		if s.pointCount <= maxPointCount || s.tolerance > bounds.LongSide() {
-			return s.shapes, s.tolerance
+		if len(s.output.Points) <= maxPointCount || s.tolerance > bounds.LongSide() {
+			return s.buildShapes(), s.tolerance
 		}
-		excessFactor := float64(s.pointCount) / float64(maxPointCount) * float64(len(shapes)) / float64(shapeCount)
+		excessFactor := float64(len(s.output.Points)) / float64(maxPointCount) * float64(len(shapes)) / float64(shapeCount)
 		s.tolerance *= max(1.5, min(excessFactor, 3))
 	}
 }
@@ -42,14 +43,21 @@ type simplifier struct {
 	// strokeStyles holds the stroke that stands for each style of fill.
 	strokeStyles map[*drawing.Style]*drawing.Style
 
-	shapes     []*drawing.Shape
-	pointCount int
+	// output holds the paths of all pieces. Attempts reuse it, and only the last one becomes shapes.
+	output     drawing.Path
+	pieces     []piece
 	drawnLines map[lineKey]struct{}
 	// chain is the polyline that the next stroke continues, if it has chainStyle and starts at its end.
 	chain      []drawing.Point
 	chainStyle *drawing.Style
 
 	flattened, reduced []drawing.Point
+}
+
+// piece is a simplified shape, given by the ends of its ranges in the simplifier's output.
+type piece struct {
+	style             *drawing.Style
+	verbEnd, pointEnd int
 }
 
 // lineKey identifies the lines of a style that connect the same two cells.
@@ -60,11 +68,11 @@ type lineKey struct {
 
 // addShapes starts over, and returns the number of shapes that it added before it exceeded maxPointCount.
 func (s *simplifier) addShapes(shapes []*drawing.Shape, maxPointCount int) int {
-	s.shapes, s.pointCount = nil, 0
+	s.output.Verbs, s.output.Points, s.pieces = s.output.Verbs[:0], s.output.Points[:0], s.pieces[:0]
 	clear(s.drawnLines)
 	defer s.flushChain()
 	for index, shape := range shapes {
-		if s.addShape(shape); s.pointCount > maxPointCount {
+		if s.addShape(shape); len(s.output.Points) > maxPointCount {
 			return index + 1
 		}
 	}
@@ -104,16 +112,17 @@ func (s *simplifier) getStrokeStyle(fillStyle *drawing.Style) *drawing.Style {
 
 func (s *simplifier) addFill(shape *drawing.Shape) {
 	s.flushChain()
-	path := &drawing.Path{}
+	previousCount := len(s.output.Points)
 	for contour := range shape.Path.Contours() {
 		// A glyph's stems are thinner than the tolerance long before the glyph is.
 		points := s.reduce(s.flatten(contour, shape.Transform), min(s.tolerance, shape.Bounds.LongSide()/16))
 		if len(points) > 3 {
-			path.Append(drawing.NewPolygon(points[:len(points)-1]...))
+			s.appendPolyline(points[:len(points)-1])
+			s.output.Close()
 		}
 	}
-	if len(path.Points) > 0 {
-		s.emit(shape.Style, path)
+	if len(s.output.Points) > previousCount {
+		s.finishPiece(shape.Style)
 	}
 }
 
@@ -148,7 +157,8 @@ func (s *simplifier) flushChain() {
 		s.drawnLines[lineKey{style, s.findCell(points[index]), s.findCell(end)}] = struct{}{}
 	}
 	if len(s.drawnLines) > previousCount {
-		s.emit(style, drawing.NewPolyline(slices.Clone(points)...))
+		s.appendPolyline(points)
+		s.finishPiece(style)
 	}
 }
 
@@ -157,9 +167,31 @@ func (s *simplifier) findCell(point drawing.Point) [2]int32 {
 	return [2]int32{int32(offset.X), int32(offset.Y)}
 }
 
-func (s *simplifier) emit(style *drawing.Style, path *drawing.Path) {
-	s.shapes = append(s.shapes, drawing.NewShape(style, path))
-	s.pointCount += len(path.Points)
+func (s *simplifier) appendPolyline(points []drawing.Point) {
+	s.output.MoveTo(points[0])
+	for _, point := range points[1:] {
+		s.output.LineTo(point)
+	}
+}
+
+// finishPiece ends a piece, or extends the previous one if that is a short one of the same style.
+func (s *simplifier) finishPiece(style *drawing.Style) {
+	const maxMergedPointCount = 32
+	finished, last := piece{style, len(s.output.Verbs), len(s.output.Points)}, len(s.pieces)-1
+	if last > 0 && s.pieces[last].style == style && !isCovering(style) && finished.pointEnd-s.pieces[last-1].pointEnd <= maxMergedPointCount {
+		s.pieces = s.pieces[:last]
+	}
+	s.pieces = append(s.pieces, finished)
+}
+
+func (s *simplifier) buildShapes() []*drawing.Shape {
+	shapes := make([]*drawing.Shape, len(s.pieces))
+	var previous piece
+	for index, current := range s.pieces {
+		verbs, points := s.output.Verbs[previous.verbEnd:current.verbEnd], s.output.Points[previous.pointEnd:current.pointEnd]
+		shapes[index], previous = drawing.NewShape(current.style, &drawing.Path{Verbs: slices.Clip(verbs), Points: slices.Clip(points)}), current
+	}
+	return shapes
 }
 
 // reduce applies the Douglas-Peucker algorithm. The result has at least two points, and is valid until the next call.

@@ -138,7 +138,8 @@ func (d *design) readTables(container *cfb.File) error {
 			d.palette = record.fields[paletteOffset:][:paletteSize]
 		}
 		// The file's own level table precedes those of its references.
-		if id := record.readAt(0x20).ReadUint32(); record.getType() == tableEntryType && record.getLevelID() == levelTableID && d.levels[id] == nil {
+		id := record.readAt(0x20).ReadUint32()
+		if record.getType() == tableEntryType && record.getLevelID() == levelTableID && d.levels[id] == nil {
 			declared := d.getLevel(id)
 			declared.Name, declared.symbology = cmp.Or(findName(record.linkages), declared.Name), readV8Symbology(record.readAt(0x40))
 		}

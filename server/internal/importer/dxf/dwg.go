@@ -100,9 +100,10 @@ func (d *document) restoreCustomEntities(customEntities []customEntity) {
 			isWritten[written.handle] = true
 		}
 	}
+	spaces := map[int]*block{1: d.paperSpace, 2: d.modelSpace}
 	for _, custom := range customEntities {
 		restored := &entity{kind: proxyKind, handle: parseHandle([]byte(custom.Handle))}
-		owner := cmp.Or(map[int]*block{1: d.paperSpace, 2: d.modelSpace}[custom.Space], d.blocks.byHandle[parseHandle([]byte(custom.OwnerHandle))])
+		owner := cmp.Or(spaces[custom.Space], d.blocks.byHandle[parseHandle([]byte(custom.OwnerHandle))])
 		if owner == nil || custom.Invisible || isWritten[restored.handle] || isInvisibleKind(custom.Type) {
 			continue
 		}

@@ -9,6 +9,14 @@ import (
 	"strings"
 )
 
+// The handles of the objects that every file has.
+const (
+	rootHandle             = "D000"
+	layoutDictionaryHandle = "D001"
+	modelLayoutHandle      = "D002"
+	modelBlockHandle       = "D003"
+)
+
 // FormatTags returns tags as DXF text.
 func FormatTags(tags ...any) string {
 	var text strings.Builder
@@ -23,7 +31,7 @@ type File struct {
 	// Version defaults to AutoCAD 2018.
 	Version                                          string
 	header, lineTypes, layers, blockRecords, objects strings.Builder
-	blocks, entities                                 strings.Builder
+	blocks, entities, layoutEntries                  strings.Builder
 	layoutCount                                      int
 }
 
@@ -64,14 +72,16 @@ func (f *File) addBlock(name, tags string, entities []string) {
 
 // AddLayout adds an A3 layout in millimetres, with the viewport that shows the paper itself.
 func (f *File) AddLayout(name string, entities ...string) {
-	blockName, blockHandle := "*Paper_Space", fmt.Sprintf("%X", 0xF000+f.layoutCount)
+	blockName, blockHandle, layoutHandle := "*Paper_Space", fmt.Sprintf("F%03X", f.layoutCount), fmt.Sprintf("E%03X", f.layoutCount)
 	if f.layoutCount++; f.layoutCount > 1 {
 		blockName += fmt.Sprint(f.layoutCount)
 	}
 	f.blockRecords.WriteString(formatTableEntry("BLOCK_RECORD", FormatTags(5, blockHandle), "AcDbBlockTableRecord", blockName))
+	f.blockRecords.WriteString(FormatTags(340, layoutHandle))
 	paperViewport := NewPen("0").Entity("VIEWPORT", "AcDbViewport", 10, 210, 20, 148, 40, 420, 41, 297, 69, 1, 12, 210, 22, 148, 45, 297)
 	f.AddBlock(blockName, append([]string{paperViewport}, entities...)...)
-	f.AddObject(0, "LAYOUT", 100, "AcDbPlotSettings", 44, 420, 45, 297, 142, 1, 143, 1, 72, 1,
+	f.layoutEntries.WriteString(FormatTags(3, name, 350, layoutHandle))
+	f.AddObject(0, "LAYOUT", 5, layoutHandle, 330, layoutDictionaryHandle, 100, "AcDbPlotSettings", 44, 420, 45, 297, 142, 1, 143, 1, 72, 1,
 		100, "AcDbLayout", 1, name, 71, f.layoutCount, 330, blockHandle)
 }
 
@@ -87,13 +97,19 @@ func (f *File) Bytes() []byte {
 		return FormatTags(0, "TABLE", 2, name, 100, "AcDbSymbolTable") + entries + FormatTags(0, "ENDTAB")
 	}
 	tables := formatTable("LTYPE", f.lineTypes.String()) + formatTable("LAYER", f.layers.String())
+	dictionaries := FormatTags(0, "DICTIONARY", 5, rootHandle, 330, 0, 100, "AcDbDictionary", 3, "ACAD_LAYOUT", 350, layoutDictionaryHandle,
+		0, "DICTIONARY", 5, layoutDictionaryHandle, 330, rootHandle, 100, "AcDbDictionary", 3, "Model", 350, modelLayoutHandle)
+	modelLayout := FormatTags(0, "LAYOUT", 5, modelLayoutHandle, 330, layoutDictionaryHandle, 100, "AcDbPlotSettings",
+		100, "AcDbLayout", 1, "Model", 330, modelBlockHandle)
+	modelRecord := formatTableEntry("BLOCK_RECORD", FormatTags(5, modelBlockHandle), "AcDbBlockTableRecord", "*Model_Space") +
+		FormatTags(340, modelLayoutHandle)
 	var data []byte
 	for _, section := range [][2]string{
 		{"HEADER", FormatTags(9, "$ACADVER", 1, cmp.Or(f.Version, "AC1032"), 9, "$HANDSEED", 5, "10000") + f.header.String()},
-		{"TABLES", tables + formatTable("BLOCK_RECORD", f.blockRecords.String())},
+		{"TABLES", tables + formatTable("BLOCK_RECORD", modelRecord+f.blockRecords.String())},
 		{"BLOCKS", f.blocks.String()},
 		{"ENTITIES", f.entities.String()},
-		{"OBJECTS", f.objects.String()},
+		{"OBJECTS", dictionaries + f.layoutEntries.String() + modelLayout + f.objects.String()},
 	} {
 		data = fmt.Append(data, FormatTags(0, "SECTION", 2, section[0]), section[1], FormatTags(0, "ENDSEC"))
 	}
