@@ -4,6 +4,7 @@ import (
 	"cutaway/server/internal/cadpkg"
 	"cutaway/server/internal/importer/amf"
 	"cutaway/server/internal/importer/brep"
+	"cutaway/server/internal/importer/catia"
 	"cutaway/server/internal/importer/creo"
 	"cutaway/server/internal/importer/dae"
 	"cutaway/server/internal/importer/dgn"
@@ -13,6 +14,7 @@ import (
 	"cutaway/server/internal/importer/gltf"
 	"cutaway/server/internal/importer/ifc"
 	"cutaway/server/internal/importer/iges"
+	"cutaway/server/internal/importer/inventor"
 	"cutaway/server/internal/importer/jt"
 	"cutaway/server/internal/importer/lwo"
 	"cutaway/server/internal/importer/navisworks"
@@ -23,10 +25,13 @@ import (
 	"cutaway/server/internal/importer/ply"
 	"cutaway/server/internal/importer/revit"
 	"cutaway/server/internal/importer/rhino"
+	"cutaway/server/internal/importer/solidedge"
+	"cutaway/server/internal/importer/solidworks"
 	"cutaway/server/internal/importer/step"
 	"cutaway/server/internal/importer/stl"
 	"cutaway/server/internal/importer/stpx"
 	"cutaway/server/internal/importer/threeds"
+	"cutaway/server/internal/importer/threedxml"
 	"cutaway/server/internal/importer/threemf"
 	"cutaway/server/internal/importer/u3d"
 	"cutaway/server/internal/importer/vrml"
@@ -104,6 +109,26 @@ var formats = []format{
 	{
 		name: "PDF", category: categoryDrawing, extensions: []string{"pdf"}, dimension: cadpkg.Dimension2D,
 		requiredTools: []toolchain.Tool{toolchain.Node, toolchain.Adapters}, probe: pdf.Probe, importDocument: pdf.Import,
+	},
+	{
+		name: "SolidWorks", category: categoryNative, extensions: []string{"sldprt", "sldasm"}, dimension: cadpkg.Dimension3D,
+		probe: solidworks.Probe, listReferences: solidworks.ListReferences, importScene: solidworks.Import,
+	},
+	{
+		name: "Inventor", category: categoryNative, extensions: []string{"ipt", "iam"}, dimension: cadpkg.Dimension3D,
+		probe: inventor.Probe, listReferences: inventor.ListReferences, importScene: inventor.Import,
+	},
+	{
+		name: "Solid Edge", category: categoryNative, extensions: []string{"par", "psm", "asm"}, dimension: cadpkg.Dimension3D,
+		probe: solidedge.Probe, listReferences: solidedge.ListReferences, importScene: solidedge.Import,
+	},
+	{
+		name: "CATIA V5", category: categoryNative, extensions: []string{"catpart", "catproduct"}, dimension: cadpkg.Dimension3D,
+		probe: catia.Probe, listReferences: catia.ListReferences, importScene: catia.Import,
+	},
+	{
+		name: "3DXML", category: categoryExchange, extensions: []string{"3dxml"}, dimension: cadpkg.Dimension3D,
+		probe: threedxml.Probe, listReferences: threedxml.ListReferences, importScene: threedxml.Import,
 	},
 	{
 		name: "Siemens NX", category: categoryNative, extensions: []string{"prt"}, dimension: cadpkg.Dimension3D,
