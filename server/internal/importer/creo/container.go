@@ -12,7 +12,7 @@ import (
 
 const (
 	fileSignature  = "#UGC:"
-	tableSignature = "\n#UGC_TOC "
+	tableSignature = "\n#UGC_TOC 2 "
 	// nextTableName is the entry that locates the continuation of a table of contents.
 	nextTableName = "NEXT_TOC_ENTRY"
 )
@@ -45,7 +45,7 @@ func readContainer(path string) (container, error) {
 	}
 	header, _, hasTable := bytes.Cut(data, []byte(tableSignature))
 	if !hasTable {
-		return nil, failure.New(failure.VersionNotSupported, "file has no table of contents")
+		return nil, failure.New(failure.VersionNotSupported, "file has no table of contents of version 2")
 	}
 	// Offsets count from the product banner, which is the line before the first table.
 	body := data[bytes.LastIndexByte(header, '\n')+1:]

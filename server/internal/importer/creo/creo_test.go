@@ -76,7 +76,8 @@ func buildWildfirePart(widths ...float32) []byte {
 }
 
 func newMember(featureID int, name string, offsetX float64) creotest.Value {
-	return newStructure("members", newIntegers("id", featureID), newIntegers("type", 2), newText("name", name), newText("family_name", "PLATE"),
+	return newStructure("members", newIntegers("id", featureID), newIntegers("type", 2),
+		newText("name", name), newText("family_name", "PLATE"),
 		newDoubles("e1", 1, 0, 0), newDoubles("e2", 0, 1, 0), newDoubles("e3", 0, 0, 1), newDoubles("origin", offsetX, 0, 0))
 }
 

@@ -22,7 +22,7 @@ const (
 type edge struct {
 	sides     [2]edgeSide
 	positions []geom.Vec3
-	ends      [2]*corner
+	ends      [2]*surface.Corner
 }
 
 // edgeSide is an edge as one of its faces sees it.
@@ -38,27 +38,6 @@ type edgeSide struct {
 type edgeUse struct {
 	*edge
 	*edgeSide
-}
-
-// corner is the end of an edge. The ends that meet form a disjoint set, whose root gives them one exact position.
-type corner struct {
-	position geom.Vec3
-	parent   *corner
-}
-
-func (c *corner) findRoot() *corner {
-	for ; c.parent != nil; c = c.parent {
-		if c.parent.parent != nil {
-			c.parent = c.parent.parent
-		}
-	}
-	return c
-}
-
-func (c *corner) join(other *corner) {
-	if root, otherRoot := c.findRoot(), other.findRoot(); root != otherRoot {
-		otherRoot.parent = root
-	}
 }
 
 // readEdges returns the edges that lie on at least one readable surface, keyed by ID.
@@ -80,7 +59,7 @@ func readEdges(table *psb.Node, faces map[int]*face) map[int]*edge {
 		}
 		if current.evaluatePositions(); len(current.positions) > 0 {
 			current.decimatePoints()
-			current.ends = [2]*corner{{position: current.positions[0]}, {position: current.positions[len(current.positions)-1]}}
+			current.ends = surface.NewCorners(current.positions)
 			edges[stored.GetInt("crv_id")] = current
 		}
 	}
@@ -129,7 +108,7 @@ func selectElements[T any](elements []T, indices []int) []T {
 }
 
 func (e *edge) snapEnds() {
-	e.positions[0], e.positions[len(e.positions)-1] = e.ends[0].findRoot().position, e.ends[1].findRoot().position
+	e.positions[0], e.positions[len(e.positions)-1] = e.ends[0].Position(), e.ends[1].Position()
 }
 
 // listVertices returns the points of the edge in the direction of the loop.
@@ -145,7 +124,7 @@ func (u edgeUse) listVertices() []surface.Vertex {
 }
 
 // getEnd returns the corner and the parameters at which the loop enters the edge, or leaves it.
-func (u edgeUse) getEnd(isLeaving bool) (*corner, surface.UV) {
+func (u edgeUse) getEnd(isLeaving bool) (*surface.Corner, surface.UV) {
 	if isLeaving == u.isReversed {
 		return u.ends[0], u.parameters[0]
 	}
@@ -170,7 +149,7 @@ func (f *face) traceLoops(edges map[int]*edge) error {
 		for index, use := range loop {
 			end, _ := use.getEnd(true)
 			start, _ := loop[(index+1)%len(loop)].getEnd(false)
-			end.join(start)
+			end.Join(start)
 		}
 		f.loops = append(f.loops, loop)
 	}

@@ -25,8 +25,9 @@ const (
 	// maxOutlineExcess is how far a face may leave its stored bounding box, as a share of the box's diagonal.
 	maxOutlineExcess = 0.25
 
-	straightEdgeType    = 1
-	trimmedBoundaryType = 0
+	straightEdgeType = 1
+	// inactiveBoundaryType marks a face of a feature's tool that is not part of the result.
+	inactiveBoundaryType = -1
 )
 
 // Face is the result for one face.
@@ -92,7 +93,7 @@ func readFace(stored *psb.Node) *face {
 			result.firstEdgeIDs = append(result.firstEdgeIDs, firstEdge.GetInt())
 		}
 	}
-	if len(result.firstEdgeIDs) == 0 || stored.GetInt("boundary_type") != trimmedBoundaryType {
+	if len(result.firstEdgeIDs) == 0 || stored.GetInt("boundary_type") == inactiveBoundaryType {
 		return nil
 	}
 	result.surface, result.Err = readSurface(stored.Find("srf_prim_ptr"))

@@ -23,9 +23,9 @@ const (
 	firstDoublePrefix    = 0x4B
 )
 
-// doubleConstants are the doubles that take one byte. Those that no known file uses are NaN.
+// doubleConstants are the doubles that take one byte. Those whose value is unknown are NaN.
 var doubleConstants = [firstPositiveLattice - firstDoubleConstant]float64{
-	0.125, math.Nextafter(1, 0), math.NaN(), math.NaN(), 0.001, math.NaN(), 0.005, 0.01, 0.06, 0.1, 0.25, 0.5, 1, -1,
+	0.125, math.Nextafter(1, 0), math.NaN(), math.NaN(), 0.001, 0.003, 0.005, 0.01, 0.06, 0.1, 0.25, 0.5, 1, -1,
 	math.Pi, math.Pi / 2, 2 * math.Pi, 3 * math.Pi / 2, -math.Pi, -math.Pi / 2, -2 * math.Pi, 0,
 }
 

@@ -17,7 +17,8 @@ const (
 )
 
 // pointArray has three elements. The first defines the fields, the second selects one, and the third repeats the second.
-const pointArray = "\xE0\x00points\x00\xF8\x03" + "\xE0\x00point(flat)\x00\xE3" + integerField + "\x01" + "\xF1\xF7\x02\xE3\x02" + "\xE3\x03"
+const pointArray = "\xE0\x00points\x00\xF8\x03" + "\xE0\x00point(flat)\x00\xE3" + integerField + "\x01" +
+	"\xF1\xF7\x02\xE3\x02" + "\xE3\x03"
 
 func TestParseRepeatsTheSequenceOfFields(t *testing.T) {
 	root, err := psb.Parse([]byte(pointArray))
