@@ -17,7 +17,8 @@ import (
 
 func importAssembly(t *testing.T, top part) *optimize.Model {
 	t.Helper()
-	model, err := importertest.Import(t, nx.Import, "top.prt", importertest.Files{"top.prt": top.buildFile(), "pin.prt": newPart().buildFile()})
+	files := importertest.Files{"top.prt": top.buildFile(), "pin.prt": newPart().buildFile()}
+	model, err := importertest.Import(t, nx.Import, "top.prt", files)
 	require.NoError(t, err)
 	return model
 }
@@ -99,6 +100,8 @@ func TestImportFailsWithASpecificCode(t *testing.T) {
 
 func FuzzImport(f *testing.F) {
 	stored := newPart()
-	stored.assembly = []record{newInstance(0, ""), newBlueOccurrence(0, nullLink, nullLink), newBlueOccurrence(1, encodeLink(1), encodeLink(0))}
+	stored.assembly = []record{
+		newInstance(0, ""), newBlueOccurrence(0, nullLink, nullLink), newBlueOccurrence(1, encodeLink(1), encodeLink(0)),
+	}
 	importertest.FuzzImport(f, nx.Import, nil, string(stored.buildFile()), string(part{}.buildFile()))
 }

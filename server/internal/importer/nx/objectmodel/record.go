@@ -42,10 +42,11 @@ func (r *Record) ReadFields() FieldReader {
 // An entity starts with its attachments. They may have any class, and the file does not describe the fields of a class,
 // so they cannot be skipped. The common fields after them are located by their known values instead.
 func (r *Record) ReadEntityFields(entityType EntityType) FieldReader {
-	if r.section.Version == minVersion {
+	fields := r.readFieldsAfter(r.section.encodeIntegers(2, entityType.Type, entityType.Subtype, aliveStatus, 0))
+	if fields.Err() != nil && r.section.Version == minVersion { // Early writers of this version store the type last.
 		return r.readFieldsAfter(r.section.encodeIntegers(2, entityType.Subtype, aliveStatus, 0, entityType.Type))
 	}
-	return r.readFieldsAfter(r.section.encodeIntegers(2, entityType.Type, entityType.Subtype, aliveStatus, 0))
+	return fields
 }
 
 // DisplayState holds the fields of a displayable entity.
