@@ -50,6 +50,9 @@ var corpusCorrections = map[string]corpusRow{
 	// 5 mm tetrahedron at x = 20, and the gears are those of cube_gears.3mf.
 	"3mf/production_components.3mf": {"size_mm": "25,10,10"},
 	"3mf/cube_gears_prod_req.3mf":   {"size_mm": "167.996,125.102,33.601", "triangle_count": "25692"},
+	// The index counts a part as one leaf. A part that is uploaded alone has a leaf for each body, so that it can explode.
+	"catia/14650 7p4V battery pack.CATPart": {"leaf_count": "3"},
+	"sldprt/nist_mtc_crada_plate.SLDPRT":    {"leaf_count": "5"},
 	// The index counts triangles without area, which the pipeline drops.
 	"dae/teapot_instancenodes.DAE": {"triangle_count": "1984"},
 	"fbx/spider.fbx":               {"triangle_count": "1312"},

@@ -30,7 +30,8 @@ var redSurface = fixture.Encode(fixture.Pad(39), "\x01\x03\x00", 0, "\x01\x06", 
 	"\x01\x02\x0A\x01", "\x01\x41\x01\x03\x00\x01\x02", "\x30\x04\x04\xFF\xFF\x00\x00\xFF", "\xFF")
 
 func encodeBag(isShown bool, material string, children ...[]byte) []byte {
-	return fixture.Encode("\x00\x62", fixture.Pad(37), isShown, material != "", material, "\x00\xFF", len(children), slices.Concat(children...))
+	return fixture.Encode("\x00\x62", fixture.Pad(37), isShown, material != "", material,
+		"\x00\xFF", len(children), slices.Concat(children...))
 }
 
 func encodeSurfaceNode(content []byte) []byte {
@@ -76,7 +77,8 @@ func buildProduct(path string, display []byte, more ...testEntity) []byte {
 		{class: productClass, name: "Top"}, {class: productClass, name: "First", ownerID: 1},
 		{class: productClass, name: "Second", ownerID: 1, display: display}, newPosition(3, 10),
 	}, more...) {
-		definition := encodeChunk(definitionChunk, uint16(0), encodeText(current.class), encodeText(current.name), uint8(entityIDTag), index+1)
+		definition := encodeChunk(definitionChunk, "\x00\x00",
+			encodeText(current.class), encodeText(current.name), uint8(entityIDTag), index+1)
 		entities = append(entities, encodeChunk(entityChunk, "\x00", definition, encodeChunk(valuesChunk, current.values))...)
 		heads = append(heads, encodeChunk(headChunk, uint16(hasOwnerFlag), "\xE5", 12, "\x00", 7, "\x05\x00\x09", current.prototypeID,
 			encodeInteger(linkNumber), encodeInteger(current.ownerID))...)

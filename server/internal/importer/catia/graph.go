@@ -53,7 +53,8 @@ func readChunk(reader *binread.Reader, expectedType byte) *binread.Reader {
 // findEntityList passes the undocumented header of a graph, and returns nil if data holds none.
 func findEntityList(data []byte) []byte {
 	for _, data, _ = bytes.Cut(data, []byte(graphMagic)); len(data) > chunkHeaderSize; data = data[1:] {
-		if bytes.HasPrefix(data, []byte{chunkMarker, entityListChunk}) && bytes.HasPrefix(data[chunkHeaderSize:], []byte{chunkMarker, entityChunk}) {
+		if bytes.HasPrefix(data, []byte{chunkMarker, entityListChunk}) &&
+			bytes.HasPrefix(data[chunkHeaderSize:], []byte{chunkMarker, entityChunk}) {
 			return data
 		}
 	}

@@ -36,7 +36,9 @@ type productBuilder struct {
 	definitionNodes map[*entity]*scene.Node
 }
 
-func (r documentReader) readProduct(ctx context.Context, loader *assembly.Loader, file importer.File, document container) (*scene.Node, error) {
+func (r documentReader) readProduct(
+	ctx context.Context, loader *assembly.Loader, file importer.File, document container,
+) (*scene.Node, error) {
 	entities, err := parseGraph(document.findStream(productStream))
 	if err != nil {
 		return nil, err

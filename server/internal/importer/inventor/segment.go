@@ -71,7 +71,9 @@ func parseSegment(tableData, bulkData []byte, majorVersion int) (*segment, error
 
 // readTable reads a count, the items and their total size.
 func readTable[T any](reader *binread.Reader, itemSize int, parseItem func([]byte) T) []T {
-	items := binread.ReadSlice(reader, int(reader.ReadUint32()), itemSize, func(*binread.Reader) T { return parseItem(reader.ReadBytes(itemSize)) })
+	items := binread.ReadSlice(reader, int(reader.ReadUint32()), itemSize, func(*binread.Reader) T {
+		return parseItem(reader.ReadBytes(itemSize))
+	})
 	reader.Skip(4)
 	return items
 }

@@ -38,7 +38,7 @@ type body struct {
 func (d document) listBodies() []body {
 	data, _ := d.readStream("PartsLiteData") // Without it, the first cache is the part.
 	var bodies []body
-	for _, entry := range bytes.Split(data, []byte(entryMarker)) {
+	for entry := range bytes.SplitSeq(data, []byte(entryMarker)) {
 		if current, ok := parseBodyEntry(bytes.TrimLeft(entry, entryMarker[:1])); ok {
 			bodies = append(bodies, current)
 		}

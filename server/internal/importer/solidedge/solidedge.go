@@ -85,7 +85,9 @@ func readDocument(ctx context.Context, loader *assembly.Loader, source importer.
 	if err != nil {
 		return assembly.Document{}, err
 	}
-	result := assembly.Document{IsPart: !current.isAssembly(), UpAxis: scene.ZUp, DisplayUnit: cmp.Or(current.readDisplayUnit(), scene.Millimetre)}
+	result := assembly.Document{
+		IsPart: !current.isAssembly(), UpAxis: scene.ZUp, DisplayUnit: cmp.Or(current.readDisplayUnit(), scene.Millimetre),
+	}
 	if result.IsPart {
 		result.Node, err = current.readPart(source, &loader.Warnings)
 	} else {

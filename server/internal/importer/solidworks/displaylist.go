@@ -153,7 +153,7 @@ func (s *displayScanner) scanStateList(offset int) {
 	pointer := peekUint16(s.data, pointerOffset)
 	isNewAppearance := s.objects.opensObject(s.data, pointerOffset, appearanceClass)
 	isBodyProperties := s.objects.opensObject(s.data, pointerOffset, bodyPropertiesClass)
-	if !hasPrefixAt(s.data, offset, singleStateHeader) && !isNewAppearance && !isBodyProperties {
+	if !hasPrefixAt(s.data, offset, singleStateHeader) && !isNewAppearance && (!isBodyProperties || !s.body.isComplete()) {
 		// Two small integers are common, so the header of several states counts only with a greater key after it.
 		nextKey := peekUint32(s.data, pointerOffset+2)
 		if nextKey <= peekUint32(s.data, offset+4) || nextKey >= maxStateKey || pointer != 0 && s.objects.appearances[pointer] == nil {

@@ -21,39 +21,40 @@ func readFaceTessellations(streams container, list *displayList) error {
 	if err != nil || len(directory) == 0 {
 		return err
 	}
-	sections, err := parseTessellationDirectory(directory)
+	sections, stampsByPath, err := parseTessellationDirectory(directory)
 	if err != nil {
 		return fmt.Errorf("read tessellation directory: %w", err)
 	}
-	facesByPath := map[string][]scene.Primitive{}
-	for name, pathsByKey := range sections {
+	facesByStamp := map[string][]scene.Primitive{}
+	for name, stampsByKey := range sections {
 		data, err := streams.readStream(tessellationStorage + name)
 		if err != nil {
 			return err
 		}
-		if err := readBlocks(data, pathsByKey, facesByPath); err != nil {
+		if err := readBlocks(data, stampsByKey, facesByStamp); err != nil {
 			return fmt.Errorf("read tessellation section %q: %w", name, err)
 		}
 	}
 	for _, current := range list.instances {
-		if meshes := facesByPath[current.path]; len(meshes) > 0 {
+		// The instance that holds a part in the display list is not always the one that holds its block.
+		if meshes := facesByStamp[stampsByPath[current.path]]; len(meshes) > 0 && len(current.part.bodies) > 0 {
 			current.part.setFaceMeshes(meshes)
-			delete(facesByPath, current.path)
 		}
 	}
 	return nil
 }
 
-// parseTessellationDirectory returns the instance path of each block, by section name.
-func parseTessellationDirectory(data []byte) (map[string]map[blockKey]string, error) {
+// parseTessellationDirectory returns the stamp of each block by section name, and the stamp that each instance uses.
+func parseTessellationDirectory(data []byte) (sections map[string]map[blockKey]string, stampsByPath map[string]string, err error) {
 	const minEntrySize, bodySettingsSize = 48, 12
-	sections := map[string]map[blockKey]string{}
+	sections, stampsByPath = map[string]map[blockKey]string{}, map[string]string{}
 	reader := binread.NewLittleEndian(data)
 	reader.Skip(8) // The version and the save count.
 	for range reader.ReadCount(minEntrySize) {
 		reader.Skip(4) // The ordinal of the instance.
-		path := readString(reader)
-		reader.Skip(20) // Modification stamps, and the stamp of the block that the instance shares.
+		path := normalizeInstancePath(readString(reader))
+		reader.Skip(12)                                  // Modification counters.
+		stampsByPath[path] = string(reader.ReadBytes(8)) // The block that it shares, if it has none of its own.
 		stamp, section, ordinal := reader.ReadBytes(8), readString(reader), reader.ReadBytes(4)
 		reader.Skip(bodySettingsSize * reader.ReadCount(bodySettingsSize))
 		if reader.Err() != nil || section == "" {
@@ -62,24 +63,25 @@ func parseTessellationDirectory(data []byte) (map[string]map[blockKey]string, er
 		if sections[section] == nil {
 			sections[section] = map[blockKey]string{}
 		}
-		sections[section][blockKey(slices.Concat(ordinal, stamp))] = normalizeInstancePath(path)
+		sections[section][blockKey(slices.Concat(ordinal, stamp))] = string(stamp)
+		stampsByPath[path] = string(stamp)
 	}
-	return sections, reader.Err()
+	return sections, stampsByPath, reader.Err()
 }
 
-// readBlocks adds each face of a section to the instance whose block it is in. Blocks and faces have no length.
-func readBlocks(data []byte, pathsByKey map[blockKey]string, facesByPath map[string][]scene.Primitive) error {
+// readBlocks adds each face of a section to the stamp of its block. Blocks and faces have no length.
+func readBlocks(data []byte, stampsByKey map[blockKey]string, facesByStamp map[string][]scene.Primitive) error {
 	const maxOrdinal = 1 << 20
 	reader := binread.NewLittleEndian(data)
-	path := ""
+	stamp := ""
 	for offset := 0; offset+len(blockKey{}) <= len(data) && reader.Err() == nil; offset++ {
 		if tablesOffset, found := findFaceTables(data, offset); found {
 			reader.SeekTo(tablesOffset)
-			facesByPath[path] = append(facesByPath[path], readFaceTables(reader))
+			facesByStamp[stamp] = append(facesByStamp[stamp], readFaceTables(reader))
 			offset = reader.Offset() - 1
 		} else if binary.LittleEndian.Uint32(data[offset:]) < maxOrdinal {
-			if blockPath, found := pathsByKey[blockKey(data[offset:])]; found {
-				path = blockPath
+			if blockStamp, found := stampsByKey[blockKey(data[offset:])]; found {
+				stamp = blockStamp
 			}
 		}
 	}

@@ -75,7 +75,8 @@ func readModel(ctx context.Context, loader *assembly.Loader, source importer.Sou
 	case builder.binaryCount > builder.meshCount:
 		return assembly.Document{}, failure.New(failure.GeometryNotSupported, "%d representations are binary", builder.binaryCount)
 	case builder.binaryCount > 0:
-		loader.Warnings.Add(warning.GeometrySkipped, "Left out %s in CATIA's binary format.", warning.FormatCount(builder.binaryCount, "shape", "shapes"))
+		loader.Warnings.Add(warning.GeometrySkipped, "Left out %s in CATIA's binary format.",
+			warning.FormatCount(builder.binaryCount, "shape", "shapes"))
 	}
 	loader.ApplyOverride(root, builder.readDefaultView(model, rootID))
 
