@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"cutaway/server/dev/floorplan"
 	"cutaway/server/internal/drawing/drawingtest"
 	"cutaway/server/internal/failure"
 	"cutaway/server/internal/geom"
@@ -155,4 +156,10 @@ func FuzzImport(f *testing.F) {
 		seeds = append(seeds, newFile(entity).Bytes())
 	}
 	importertest.FuzzDocument(f, dxf.Import, nil, seeds...)
+}
+
+func TestTrailingSpacesKeepTheLayouts(t *testing.T) {
+	padded := bytes.ReplaceAll(floorplan.Build(1), []byte("\n"), []byte(" \n"))
+
+	assert.Len(t, importertest.MustImportDrawing(t, dxf.Import, padded).Sheets, 3)
 }

@@ -49,7 +49,7 @@ func (r record) sliceFrom(code int) record { return r[r.findIndex(code):] }
 
 // sliceFromText returns the tags from the first whose value is text on.
 func (r record) sliceFromText(text string) record {
-	if index := slices.IndexFunc(r, func(current tag) bool { return string(current.text) == text }); index >= 0 {
+	if index := slices.IndexFunc(r, func(current tag) bool { return string(bytes.TrimSpace(current.text)) == text }); index >= 0 {
 		return r[index:]
 	}
 	return nil
