@@ -82,7 +82,7 @@ func (s *displayScanner) scanObject(offset int) int {
 	case isRead:
 	case isOfClass(faceClass) && isStateList(s.data, start) && s.body != nil && !s.body.hasTables():
 		s.addFace(&face{}) // Its tables are in a FaceTessellations stream.
-	case isOfClass(bodyClass) && s.objects.opensObject(s.data, start+2, faceClass):
+	case isOfClass(bodyClass) && s.isFace(start+2):
 		s.openBody(peekUint16(s.data, start))
 	case isOfClass(partClass) && s.part.objectIndex == 0 &&
 		(peekUint16(s.data, start) == 0 || s.objects.opensObject(s.data, start+2, bodyClass)):
@@ -175,6 +175,13 @@ func (s *displayScanner) scanStateList(offset int) {
 func (s *displayScanner) readAppearancePointer(offset int, target **appearance) {
 	*target = s.objects.findAppearance(s.data, offset)
 	s.pointerTarget, s.pointerOffset = target, offset
+}
+
+// isFace checks the fields as well as the tag, because the bytes of a tag also occur in coordinates.
+func (s *displayScanner) isFace(offset int) bool {
+	_, hasTables := findFaceTables(s.data, offset+2)
+	return s.objects.opensObject(s.data, offset, faceClass) &&
+		(hasTables || isStateList(s.data, offset+2) || peekUint16(s.data, offset) == newClassTag)
 }
 
 func (s *displayScanner) isInBodyStateList(offset int) bool {
