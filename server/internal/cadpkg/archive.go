@@ -22,21 +22,21 @@ type Entry struct {
 	Write func(writer io.Writer) error
 }
 
-// NewBytesEntry returns the entry that holds data.
-func NewBytesEntry(name string, data []byte) Entry {
+// newBytesEntry returns the entry that holds data.
+func newBytesEntry(name string, data []byte) Entry {
 	return Entry{Name: name, Write: func(writer io.Writer) error {
 		_, err := writer.Write(data)
 		return err
 	}}
 }
 
-// WriteArchive writes a package: the manifest, the thumbnail unless thumbnailPNG is empty, then entries in order.
-func WriteArchive(writer io.Writer, manifest *Manifest, thumbnailPNG []byte, entries []Entry) error {
+// writeArchive writes a package: the manifest, the thumbnail unless thumbnailPNG is empty, then entries in order.
+func writeArchive(writer io.Writer, manifest *Manifest, thumbnailPNG []byte, entries []Entry) error {
 	allEntries := []Entry{{Name: ManifestEntry, Write: func(writer io.Writer) error {
 		return json.NewEncoder(writer).Encode(manifest)
 	}}}
 	if len(thumbnailPNG) > 0 {
-		allEntries = append(allEntries, NewBytesEntry(ThumbnailEntry, thumbnailPNG))
+		allEntries = append(allEntries, newBytesEntry(ThumbnailEntry, thumbnailPNG))
 	}
 	allEntries = append(allEntries, entries...)
 

@@ -80,7 +80,7 @@ func WriteDrawing(ctx context.Context, writer io.Writer, source *drawing.Drawing
 		}
 		manifest.Sheets = append(manifest.Sheets, Sheet{Name: sheet.Name, Path: encoder.entries[0].Name, SheetGeometry: encoder.geometry})
 	}
-	return manifest, WriteArchive(writer, manifest, options.ThumbnailPNG, entries)
+	return manifest, writeArchive(writer, manifest, options.ThumbnailPNG, entries)
 }
 
 // describeDrawing returns the manifest without its sheets. Its unit and bounding box are those of the first sheet.
@@ -92,7 +92,7 @@ func describeDrawing(source *drawing.Drawing, options Options) *Manifest {
 	} else if first.Unit >= scene.Metre {
 		unit = scene.Metre
 	}
-	manifest := NewManifest(Dimension2D, unit, options)
+	manifest := newManifest(Dimension2D, unit, options)
 	manifest.UnitAssumed = first.UnitAssumed
 	minimum, maximum := first.Bounds.Min.Scale(float64(first.Unit/unit)), first.Bounds.Max.Scale(float64(first.Unit/unit))
 	manifest.BBox = [6]float64{minimum.X, minimum.Y, 0, maximum.X, maximum.Y, 0}

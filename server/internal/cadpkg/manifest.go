@@ -8,8 +8,8 @@ import (
 	"cutaway/server/internal/warning"
 )
 
-// FormatVersion is the manifest version that this package writes.
-const FormatVersion = 1
+// formatVersion is the manifest version that this package writes.
+const formatVersion = 1
 
 // The entry names of a package.
 const (
@@ -98,10 +98,10 @@ type Layer struct {
 	Color string `json:"color,omitempty"`
 }
 
-// NewManifest returns a manifest with a new package ID and empty lists. unit is Millimetre, Metre or Inch.
-func NewManifest(dimension string, unit scene.Unit, options Options) *Manifest {
+// newManifest returns a manifest with a new package ID and empty lists. unit is Millimetre, Metre or Inch.
+func newManifest(dimension string, unit scene.Unit, options Options) *Manifest {
 	return &Manifest{
-		Version:      FormatVersion,
+		Version:      formatVersion,
 		PackageID:    uuid.NewString(),
 		Name:         options.Name,
 		SourceFormat: options.SourceFormat,

@@ -34,14 +34,14 @@ func WriteModel(writer io.Writer, model *optimize.Model, options Options, reduce
 		entries = append(entries, Entry{Name: path, Write: file.Write})
 	}
 	entries = append(entries, newPropertyEntries(model)...)
-	if err := WriteArchive(writer, manifest, options.ThumbnailPNG, entries); err != nil {
+	if err := writeArchive(writer, manifest, options.ThumbnailPNG, entries); err != nil {
 		return nil, err
 	}
 	return manifest, nil
 }
 
 func describeModel(model *optimize.Model, options Options) *Manifest {
-	manifest := NewManifest(Dimension3D, model.Unit, options)
+	manifest := newManifest(Dimension3D, model.Unit, options)
 	manifest.UnitAssumed = model.UnitAssumed
 	manifest.OriginOffset = model.OriginOffset.Array()
 	manifest.TriangleCount = model.TriangleCount

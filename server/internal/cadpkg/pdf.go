@@ -16,7 +16,7 @@ func WritePDF(writer io.Writer, source *drawing.PDF, options Options) (*Manifest
 		return nil, err
 	}
 	defer file.Close()
-	manifest := NewManifest(Dimension2D, scene.Millimetre, options)
+	manifest := newManifest(Dimension2D, scene.Millimetre, options)
 	manifest.DocumentPath = DocumentEntry
 	manifest.BBox = [6]float64{3: source.PageSize.X, 4: source.PageSize.Y}
 	for index := range source.PageCount {
@@ -26,5 +26,5 @@ func WritePDF(writer io.Writer, source *drawing.PDF, options Options) (*Manifest
 		_, err := io.Copy(writer, file)
 		return err
 	}}
-	return manifest, WriteArchive(writer, manifest, options.ThumbnailPNG, []Entry{entry})
+	return manifest, writeArchive(writer, manifest, options.ThumbnailPNG, []Entry{entry})
 }

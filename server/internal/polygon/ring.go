@@ -23,24 +23,26 @@ func (v *vertex) all() iter.Seq[*vertex] {
 	}
 }
 
-func (v *vertex) calculateTurn() float64 { return orient(v.previous.Point, v.Point, v.next.Point) }
+func (v *vertex) calculateTurn() float64 {
+	return calculateOrientation(v.previous.Point, v.Point, v.next.Point)
+}
 
 // facesPoint reports whether a segment from v to target starts into the polygon's interior.
 func (v *vertex) facesPoint(target Point) bool {
-	leftOfIncoming := orient(v.previous.Point, v.Point, target) >= 0
-	leftOfOutgoing := orient(v.Point, v.next.Point, target) >= 0
+	leftOfIncoming := calculateOrientation(v.previous.Point, v.Point, target) >= 0
+	leftOfOutgoing := calculateOrientation(v.Point, v.next.Point, target) >= 0
 	if v.calculateTurn() > 0 {
 		return leftOfIncoming && leftOfOutgoing
 	}
 	return leftOfIncoming || leftOfOutgoing
 }
 
-// orient returns twice the signed area of a triangle, which is positive if it is counter-clockwise.
-func orient(a, b, c Point) float64 { return (b.X-a.X)*(c.Y-a.Y) - (b.Y-a.Y)*(c.X-a.X) }
+// calculateOrientation returns twice the signed area of a triangle, which is positive if it is counter-clockwise.
+func calculateOrientation(a, b, c Point) float64 { return (b.X-a.X)*(c.Y-a.Y) - (b.Y-a.Y)*(c.X-a.X) }
 
 // containsPoint reports whether point is inside or on the counter-clockwise triangle a, b, c.
 func containsPoint(a, b, c, point Point) bool {
-	return orient(a, b, point) >= 0 && orient(b, c, point) >= 0 && orient(c, a, point) >= 0
+	return calculateOrientation(a, b, point) >= 0 && calculateOrientation(b, c, point) >= 0 && calculateOrientation(c, a, point) >= 0
 }
 
 func linkVertices(from, to *vertex) { from.next, to.previous = to, from }
@@ -51,7 +53,7 @@ func buildRing(points []Point, firstIndex int, counterClockwise bool) *vertex {
 	area := 0.0
 	for index, point := range points {
 		next := points[(index+1)%len(points)]
-		area += orient(points[0], point, next)
+		area += calculateOrientation(points[0], point, next)
 		if point != next {
 			vertices = append(vertices, vertex{Point: point, index: firstIndex + index})
 		}

@@ -139,8 +139,8 @@ func (f *framebuffer) drawSilhouettes() {
 	}
 }
 
-// resolve averages the samples of each pixel.
-func (f *framebuffer) resolve() image.Image {
+// resolveSamples averages the samples of each pixel.
+func (f *framebuffer) resolveSamples() image.Image {
 	picture := image.NewRGBA(image.Rect(0, 0, Width, Height))
 	for y := range Height {
 		for x := range Width {

@@ -41,7 +41,7 @@ func RenderModel(model *optimize.Model) image.Image {
 	for _, instance := range model.Instances {
 		drawEdges(target, instance, camera)
 	}
-	return target.resolve()
+	return target.resolveSamples()
 }
 
 func shadeVertices(vertices []vertex, instance optimize.Instance, camera geom.Matrix) []vertex {

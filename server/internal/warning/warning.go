@@ -25,8 +25,8 @@ type Warning struct {
 	Detail string `json:"detail"`
 }
 
-// MaxCount is the number of warnings that a List keeps.
-const MaxCount = 100
+// maxCount is the number of warnings that a List keeps.
+const maxCount = 100
 
 // List is an ordered set of warnings. The zero value is ready to use.
 type List []Warning
@@ -34,10 +34,10 @@ type List []Warning
 // Add appends a warning with a formatted detail, unless the list is full or already holds it.
 func (l *List) Add(code Code, format string, arguments ...any) {
 	entry := Warning{Code: code, Detail: fmt.Sprintf(format, arguments...)}
-	if len(*l) >= MaxCount || slices.Contains(*l, entry) {
+	if len(*l) >= maxCount || slices.Contains(*l, entry) {
 		return
 	}
-	if len(*l) == MaxCount-1 {
+	if len(*l) == maxCount-1 {
 		entry.Detail = "More was left out than can be listed here."
 	}
 	*l = append(*l, entry)

@@ -58,13 +58,15 @@ func (w *Worker) Run(ctx context.Context) error {
 			Handle: w.Outbox.Deliver, Concurrency: mailConcurrency, ShutdownTimeout: w.ShutdownTimeout, Logger: w.Logger,
 		})
 	})
-	group.Go(func() error { return w.runPeriodically(ctx, "reconcile", w.Settings.ReconcileInterval, w.reconcile) })
+	group.Go(func() error {
+		return w.runPeriodically(ctx, "reconcile", w.Settings.ReconcileInterval, w.reconcileQueues)
+	})
 	group.Go(func() error { return w.runPeriodically(ctx, "cleanup", w.Settings.CleanupInterval, w.cleanUp) })
 	return group.Wait()
 }
 
-// reconcile makes the queues in Redis agree with PostgreSQL.
-func (w *Worker) reconcile(ctx context.Context) error {
+// reconcileQueues makes the queues in Redis agree with PostgreSQL.
+func (w *Worker) reconcileQueues(ctx context.Context) error {
 	return errors.Join(
 		w.Jobs.RecoverLostRuns(ctx, w.Settings.HeartbeatTimeout),
 		w.Jobs.EnqueueQueued(ctx),

@@ -16,9 +16,9 @@ func (c *container) isCompressed() bool {
 		slices.Contains(c.ExtensionsRequired, "EXT_meshopt_compression")
 }
 
-// decompress decodes content with the gltf adapter. The adapter's copy of the document has every URI replaced by the
+// decompressContainer decodes content with the gltf adapter. The adapter's copy of the document has every URI replaced by the
 // name of a file in the work directory, so that it opens nothing else.
-func decompress(ctx context.Context, source importer.Source, content *container) (*container, error) {
+func decompressContainer(ctx context.Context, source importer.Source, content *container) (*container, error) {
 	const inputName, outputName = "compressed.gltf", "decompressed.glb"
 	var members map[string]any
 	if err := json.Unmarshal(content.jsonText, &members); err != nil {

@@ -33,7 +33,7 @@ func Import(ctx context.Context, source importer.Source) (*scene.Scene, error) {
 		return nil, err
 	}
 	if content.isCompressed() {
-		if content, err = decompress(ctx, source, content); err != nil {
+		if content, err = decompressContainer(ctx, source, content); err != nil {
 			return nil, err
 		}
 	}

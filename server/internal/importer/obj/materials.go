@@ -75,8 +75,8 @@ func (s *materialSet) parseLibrary(library importer.File, data []byte) {
 	}
 }
 
-// apply colours primitive with the material of the given name, if there is one.
-func (s *materialSet) apply(name string, primitive *scene.Primitive, coordinates []texture.Coordinate) {
+// applyMaterial colours primitive with the material of the given name, if there is one.
+func (s *materialSet) applyMaterial(name string, primitive *scene.Primitive, coordinates []texture.Coordinate) {
 	definition := s.materialsByName[strings.ToLower(name)]
 	if definition == nil {
 		return

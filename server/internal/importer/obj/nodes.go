@@ -37,7 +37,7 @@ func (g *geometry) buildNodes(materials *materialSet) []*scene.Node {
 			object.Children = append(object.Children, &scene.Node{Name: meshKey.groupName, Mesh: mesh})
 		}
 		primitive, coordinates := g.buildPrimitive(group, lastVertices)
-		materials.apply(group.materialName, &primitive, coordinates)
+		materials.applyMaterial(group.materialName, &primitive, coordinates)
 		mesh.Primitives = append(mesh.Primitives, primitive)
 	}
 	return roots

@@ -5,6 +5,7 @@ import (
 
 	"cutaway/server/internal/geom"
 	"cutaway/server/internal/scene"
+	"cutaway/server/internal/unionfind"
 )
 
 // connectionTolerance is the fraction of the overall size within which two vertices count as shared.
@@ -19,13 +20,13 @@ func groupConnectedFaces(faces []scene.Primitive) []*scene.Mesh {
 		}
 	}
 	cellSize := bounds.Size().Length() * connectionTolerance
-	sets := newDisjointSets(len(faces))
+	sets := unionfind.NewForest[int](len(faces))
 	facesByCell := map[geom.Vec3]int{}
 	for faceIndex, face := range faces {
 		for _, position := range face.Positions {
 			cell := geom.NewVec3(math.Round(position.X/cellSize), math.Round(position.Y/cellSize), math.Round(position.Z/cellSize))
 			if otherIndex, found := facesByCell[cell]; found {
-				sets[sets.findRoot(faceIndex)] = sets.findRoot(otherIndex)
+				sets.MergeSets(faceIndex, otherIndex)
 			}
 			facesByCell[cell] = faceIndex
 		}
@@ -34,7 +35,7 @@ func groupConnectedFaces(faces []scene.Primitive) []*scene.Mesh {
 	var meshes []*scene.Mesh
 	meshesByRoot := map[int]*scene.Mesh{}
 	for faceIndex, face := range faces {
-		root := sets.findRoot(faceIndex)
+		root := sets.FindRoot(faceIndex)
 		if meshesByRoot[root] == nil {
 			meshesByRoot[root] = &scene.Mesh{}
 			meshes = append(meshes, meshesByRoot[root])
@@ -42,23 +43,4 @@ func groupConnectedFaces(faces []scene.Primitive) []*scene.Mesh {
 		meshesByRoot[root].Primitives = append(meshesByRoot[root].Primitives, face)
 	}
 	return meshes
-}
-
-// disjointSets is a union-find forest that holds the parent of each element.
-type disjointSets []int
-
-func newDisjointSets(elementCount int) disjointSets {
-	sets := make(disjointSets, elementCount)
-	for element := range sets {
-		sets[element] = element
-	}
-	return sets
-}
-
-func (s disjointSets) findRoot(element int) int {
-	for s[element] != element {
-		s[element] = s[s[element]]
-		element = s[element]
-	}
-	return element
 }

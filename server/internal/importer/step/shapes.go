@@ -34,9 +34,9 @@ func newShapeCollector(builder *treeBuilder, partName string) *shapeCollector {
 	}
 }
 
-// collect returns a node for each solid and mapped item, and one for all surfaces. Tessellated geometry is used only
+// collectShapes returns a node for each solid and mapped item, and one for all surfaces. Tessellated geometry is used only
 // in the absence of exact geometry, of which it is otherwise a copy.
-func (c *shapeCollector) collect(ctx context.Context, representations []part21.Entity) []*scene.Node {
+func (c *shapeCollector) collectShapes(ctx context.Context, representations []part21.Entity) []*scene.Node {
 	for _, representation := range representations {
 		c.addRepresentation(ctx, representation, geom.Identity())
 	}
@@ -112,7 +112,7 @@ func (c *shapeCollector) buildMappedItem(ctx context.Context, item, representati
 		return occurrence
 	}
 	shape := c.buildOnce(mapped, func() *scene.Node {
-		return &scene.Node{Children: newShapeCollector(c.treeBuilder, c.partName).collect(ctx, []part21.Entity{mapped})}
+		return &scene.Node{Children: newShapeCollector(c.treeBuilder, c.partName).collectShapes(ctx, []part21.Entity{mapped})}
 	})
 	return &scene.Node{Transform: &transform, Children: []*scene.Node{shape}}
 }

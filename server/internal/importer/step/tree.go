@@ -58,7 +58,7 @@ func (b *treeBuilder) buildRoots(ctx context.Context) []*scene.Node {
 		}
 	}
 	if b.bodyCount == 0 {
-		shapes := newShapeCollector(b, "").collect(ctx, slices.Collect(b.file.All(looseRepresentationTypes...)))
+		shapes := newShapeCollector(b, "").collectShapes(ctx, slices.Collect(b.file.All(looseRepresentationTypes...)))
 		if b.bodyCount > 0 {
 			roots = append(roots, &scene.Node{Name: b.uploadFile.Stem(), Children: shapes})
 		}
@@ -84,14 +84,14 @@ func (b *treeBuilder) buildDefinition(ctx context.Context, definition part21.Ent
 				shapes.isPlacedByUsage[usage.Follow(4)] = true
 			}
 		}
-		node.Children = shapes.collect(ctx, b.representationsByOwner[definition])
+		node.Children = shapes.collectShapes(ctx, b.representationsByOwner[definition])
 		for _, usage := range usages {
 			if !shapes.isPlacedByMapping[usage.Follow(4)] {
 				node.Children = append(node.Children, b.buildUsage(ctx, usage))
 			}
 		}
 		if len(node.Children) == 0 {
-			node.Children = shapes.collect(ctx, b.aspectRepresentations[definition])
+			node.Children = shapes.collectShapes(ctx, b.aspectRepresentations[definition])
 		}
 		node.SingleComponent = len(node.Children) > 0 && len(usages) == 0 && len(shapes.isPlacedByMapping) == 0
 		if len(node.Children) == 0 {

@@ -51,8 +51,8 @@ func (d *document) indexChildren(parent *xmltree.Element) {
 	}
 }
 
-// follow returns the target of the reference at path below element, or nil.
-func (d *document) follow(element *xmltree.Element, path ...string) *xmltree.Element {
+// resolveReference returns the target of the reference at path below element, or nil.
+func (d *document) resolveReference(element *xmltree.Element, path ...string) *xmltree.Element {
 	return d.elementsByUID[element.Find(path...).Attribute("uidRef")]
 }
 
@@ -65,14 +65,14 @@ func (d *document) findAncestor(element *xmltree.Element, name string) *xmltree.
 
 // listFileNames returns the files of a part view: its defining geometry, then its assigned documents.
 func (d *document) listFileNames(view *xmltree.Element) []string {
-	files := []*xmltree.Element{d.follow(d.follow(view, "DefiningGeometry"), "ExternalFile")}
+	files := []*xmltree.Element{d.resolveReference(d.resolveReference(view, "DefiningGeometry"), "ExternalFile")}
 	for assignment := range view.FindAll("DocumentAssignment") {
-		assigned := d.follow(assignment, "AssignedDocument")
+		assigned := d.resolveReference(assignment, "AssignedDocument")
 		if assigned.Name() == "File" {
 			files = append(files, assigned)
 		}
 		for reference := range cmp.Or(assigned.Find("Views", "DocumentDefinition"), assigned).FindAll("Files", "DigitalFile") {
-			files = append(files, d.follow(reference))
+			files = append(files, d.resolveReference(reference))
 		}
 	}
 	var names []string
@@ -88,8 +88,8 @@ func (d *document) listFileNames(view *xmltree.Element) []string {
 
 // readPlacement returns the position, in millimetres, of a usage in the view that holds it.
 func (d *document) readPlacement(view, usage *xmltree.Element) *geom.Matrix {
-	unit := d.findUnit(d.follow(view, "DefiningGeometry"))
-	relationship := d.follow(usage, "Placement", "GeometricRepresentationRelationship")
+	unit := d.findUnit(d.resolveReference(view, "DefiningGeometry"))
+	relationship := d.resolveReference(usage, "Placement", "GeometricRepresentationRelationship")
 	transformation := cmp.Or(usage.Find("Placement", "CartesianTransformation"), relationship.Find("Transformation"))
 	if transformation != nil {
 		axes := d.scanNumbers(transformation.Find("RotationMatrix"), "1 0 0 0 1 0 0 0 1")
@@ -97,8 +97,8 @@ func (d *document) readPlacement(view, usage *xmltree.Element) *geom.Matrix {
 		transform.Origin = d.readVector(transformation.Find("TranslationVector")).Scale(float64(unit))
 		return new(transform.Multiply(geom.NewUniformScale(d.scanNumbers(transformation.Find("Scale"), "1").ReadFloat())))
 	}
-	inverseOrigin, _ := d.readFrame(d.follow(relationship, "Origin")).Invert() // A frame is never singular.
-	return new(d.readFrame(d.follow(relationship, "Target")).Multiply(inverseOrigin))
+	inverseOrigin, _ := d.readFrame(d.resolveReference(relationship, "Origin")).Invert() // A frame is never singular.
+	return new(d.readFrame(d.resolveReference(relationship, "Target")).Multiply(inverseOrigin))
 }
 
 func (d *document) readFrame(placement *xmltree.Element) geom.Matrix {
@@ -109,7 +109,7 @@ func (d *document) readFrame(placement *xmltree.Element) geom.Matrix {
 // findUnit returns the length unit of the representation context that holds element.
 func (d *document) findUnit(element *xmltree.Element) scene.Unit {
 	for reference := range d.findAncestor(element, "RepresentationContext").FindAll("Units", "Unit") {
-		definition := d.follow(reference)
+		definition := d.resolveReference(reference)
 		name := strings.ToLower(readString(definition.Find("Prefix")) + readString(definition.Find("Name")))
 		if unit, found := unitsByName[strings.Replace(name, "meter", "metre", 1)]; found {
 			return unit

@@ -35,7 +35,7 @@ func Import(ctx context.Context, source importer.Source) (*scene.Scene, error) {
 	for _, view := range parsed.views {
 		node := nodes[view]
 		for usage := range view.FindAll("ViewOccurrenceRelationship") {
-			childView := parsed.findAncestor(parsed.follow(usage, "Related"), "PartView")
+			childView := parsed.findAncestor(parsed.resolveReference(usage, "Related"), "PartView")
 			if child := nodes[childView]; child != nil {
 				isChild[childView] = true
 				node.Children = append(node.Children, &scene.Node{Transform: parsed.readPlacement(view, usage), Children: []*scene.Node{child}})

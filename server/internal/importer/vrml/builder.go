@@ -41,7 +41,7 @@ func (d *Document) BuildScene(ctx context.Context, source importer.Source) (*sce
 		inlinedFiles: map[importer.File]*scene.Node{}, version1Shapes: map[shapeState]*scene.Node{},
 	}
 	if d.isVersion1 {
-		result.Roots = b.traverse(ctx, d.Roots, &traversalState{transform: geom.Identity()})
+		result.Roots = b.traverseChildren(ctx, d.Roots, &traversalState{transform: geom.Identity()})
 	} else {
 		result.Roots = b.buildChildren(ctx, d.Roots)
 	}

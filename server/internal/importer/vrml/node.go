@@ -79,7 +79,7 @@ func (d *Document) FinishNode(node *Node, scope Scope) *Node {
 	if len(prototype.Body) > 0 {
 		arguments := maps.Clone(prototype.Defaults)
 		maps.Copy(arguments, node.Fields)
-		node = d.substitute(prototype.Body[0], arguments, map[*Node]*Node{})
+		node = d.substituteArguments(prototype.Body[0], arguments, map[*Node]*Node{})
 	}
 	if name != "" {
 		node.Name, scope.Nodes[name] = name, node
@@ -90,8 +90,8 @@ func (d *Document) FinishNode(node *Node, scope Scope) *Node {
 	return node
 }
 
-// substitute returns a copy of original in which arguments replace the parameters.
-func (d *Document) substitute(original *Node, arguments map[string]Field, copies map[*Node]*Node) *Node {
+// substituteArguments returns a copy of original in which arguments replace the parameters.
+func (d *Document) substituteArguments(original *Node, arguments map[string]Field, copies map[*Node]*Node) *Node {
 	if existing, found := copies[original]; found {
 		return existing
 	}
@@ -108,7 +108,7 @@ func (d *Document) substitute(original *Node, arguments map[string]Field, copies
 		children := field.Nodes
 		field.Nodes = nil
 		for _, child := range children {
-			field.Nodes = append(field.Nodes, d.substitute(child, arguments, copies))
+			field.Nodes = append(field.Nodes, d.substituteArguments(child, arguments, copies))
 		}
 		result.Fields[name] = field
 	}

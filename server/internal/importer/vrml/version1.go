@@ -28,15 +28,15 @@ type shapeState struct {
 	shape, coordinates, material, materialBinding, shapeHints, texture *Node
 }
 
-// traverse returns the shapes and groups among children, and applies the other nodes to state.
-func (b *builder) traverse(ctx context.Context, children []*Node, state *traversalState) []*scene.Node {
+// traverseChildren returns the shapes and groups among children, and applies the other nodes to state.
+func (b *builder) traverseChildren(ctx context.Context, children []*Node, state *traversalState) []*scene.Node {
 	var nodes []*scene.Node
 	for _, child := range children {
 		if b.visitCount++; b.visitCount > maxVisitCount {
 			b.err = failure.New(failure.ModelTooLarge, "scene graph expands to more than %d nodes", maxVisitCount)
 			return nil
 		}
-		if node := b.visit(ctx, child, state); node != nil {
+		if node := b.visitNode(ctx, child, state); node != nil {
 			node.Name = child.Name
 			nodes = append(nodes, node)
 		}
@@ -44,7 +44,7 @@ func (b *builder) traverse(ctx context.Context, children []*Node, state *travers
 	return mergeUnnamedShapes(nodes)
 }
 
-func (b *builder) visit(ctx context.Context, node *Node, state *traversalState) *scene.Node {
+func (b *builder) visitNode(ctx context.Context, node *Node, state *traversalState) *scene.Node {
 	children := node.getField("children").Nodes
 	var transform *geom.Matrix
 	if state.transform != geom.Identity() {
@@ -56,7 +56,7 @@ func (b *builder) visit(ctx context.Context, node *Node, state *traversalState) 
 			children = selectChild(children, 0)
 		}
 		inner := traversalState{transform: geom.Identity(), shapeState: state.shapeState}
-		group := &scene.Node{Transform: transform, Children: b.traverse(ctx, children, &inner)}
+		group := &scene.Node{Transform: transform, Children: b.traverseChildren(ctx, children, &inner)}
 		if node.Type == "TransformSeparator" {
 			state.shapeState = inner.shapeState
 		}
@@ -65,7 +65,7 @@ func (b *builder) visit(ctx context.Context, node *Node, state *traversalState) 
 		if selected := node.getNumber("whichChild", -1); node.Type == "Switch" && selected != allChildren {
 			children = selectChild(children, selected)
 		}
-		return &scene.Node{Children: b.traverse(ctx, children, state)}
+		return &scene.Node{Children: b.traverseChildren(ctx, children, state)}
 	case "WWWInline":
 		return &scene.Node{Transform: transform, Children: b.importInline(ctx, node)}
 	case "IndexedFaceSet", "Cube", "Sphere", "Cylinder", "Cone", "IndexedLineSet", "PointSet", "AsciiText":

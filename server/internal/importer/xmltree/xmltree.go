@@ -25,8 +25,8 @@ type Element struct {
 	children   []*Element
 }
 
-// NewDecoder returns a decoder of data that honours its byte order mark or declared encoding.
-func NewDecoder(data []byte) *xml.Decoder {
+// newDecoder returns a decoder of data that honours its byte order mark or declared encoding.
+func newDecoder(data []byte) *xml.Decoder {
 	decoder := xml.NewDecoder(bytes.NewReader(textscan.RemoveBOM(data)))
 	decoder.CharsetReader = func(label string, input io.Reader) (io.Reader, error) {
 		if strings.HasPrefix(strings.ToLower(label), "utf-16") {
@@ -42,7 +42,7 @@ func FindRootName(header []byte) string {
 	if !bytes.HasPrefix(bytes.TrimSpace(textscan.RemoveBOM(header)), []byte("<")) {
 		return ""
 	}
-	start, _ := readRootStart(NewDecoder(header)) // An error leaves the name empty.
+	start, _ := readRootStart(newDecoder(header)) // An error leaves the name empty.
 	return start.Name.Local
 }
 
@@ -54,7 +54,7 @@ func Parse(data []byte) (*Element, error) {
 // ParseStream is Parse for large documents. It calls consume for each element below the root as the element ends, and
 // leaves those for which consume returns true out of the tree.
 func ParseStream(data []byte, consume func(*Element) bool) (*Element, error) {
-	decoder := NewDecoder(data)
+	decoder := newDecoder(data)
 	start, err := readRootStart(decoder)
 	if err != nil {
 		return nil, fmt.Errorf("find XML root element: %w", err)

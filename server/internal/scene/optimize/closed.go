@@ -20,12 +20,6 @@ const (
 // lineDirections are roughly orthogonal, and parallel to no face of an axis-aligned model.
 var lineDirections = []geom.Vec3{{X: 0.87, Y: 0.41, Z: 0.27}, {X: -0.47, Y: 0.83, Z: 0.3}, {X: -0.13, Y: -0.37, Z: 0.92}}
 
-// IsClosed reports whether the triangles enclose a volume, apart from hairline cracks.
-func IsClosed(positions []geom.Vec3f, indices []uint32) bool {
-	volume, area := measureTriangles(positions, indices)
-	return hasVolume(volume, area) && hasBalancedCrossings(positions, indices, area)
-}
-
 // measureTriangles returns the signed enclosed volume and the surface area.
 func measureTriangles(positions []geom.Vec3f, indices []uint32) (volume, area float64) {
 	for triangle := range slices.Chunk(indices, 3) {

@@ -34,8 +34,8 @@ type nodeColor struct {
 	overrides bool
 }
 
-// descend returns the colour that applies below node. The outermost override wins.
-func (c nodeColor) descend(node *scene.Node) nodeColor {
+// resolveChildColor returns the colour that applies below node. The outermost override wins.
+func (c nodeColor) resolveChildColor(node *scene.Node) nodeColor {
 	if c.overrides || node.Color == nil {
 		return c
 	}

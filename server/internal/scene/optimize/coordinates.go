@@ -88,8 +88,8 @@ func chooseDisplayUnit(source *scene.Scene, size geom.Vec3) scene.Unit {
 	return scene.Millimetre
 }
 
-// recentre moves a model that is far from the origin next to it, by a round offset.
-func recentre(model *Model) {
+// moveNearOrigin moves a model that is far from the origin next to it, by a round offset.
+func moveNearOrigin(model *Model) {
 	center, diagonal := model.Bounds.Center(), model.Bounds.Size().Length()
 	if diagonal == 0 || center.Length() <= maxOriginDistance*diagonal {
 		return

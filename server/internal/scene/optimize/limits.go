@@ -8,7 +8,7 @@ import (
 // Limits of a model, counting every occurrence of a shared node.
 const (
 	MaxNodeCount     = 2_000_000
-	MaxTriangleCount = 200_000_000
+	maxTriangleCount = 200_000_000
 	MaxTreeDepth     = 256
 )
 
@@ -24,11 +24,11 @@ type graphWalker struct {
 // collectMeshes returns the distinct visible meshes below root, after checking the limits.
 func collectMeshes(root *scene.Node) ([]*scene.Mesh, error) {
 	walker := graphWalker{sizes: map[*scene.Node]subtreeSize{}, seenMeshes: map[*scene.Mesh]bool{}}
-	_, err := walker.visit(root, 0)
+	_, err := walker.measureSubtree(root, 0)
 	return walker.meshes, err
 }
 
-func (w *graphWalker) visit(node *scene.Node, depth int) (subtreeSize, error) {
+func (w *graphWalker) measureSubtree(node *scene.Node, depth int) (subtreeSize, error) {
 	if size, visited := w.sizes[node]; visited || node.Hidden {
 		return size, nil
 	}
@@ -44,7 +44,7 @@ func (w *graphWalker) visit(node *scene.Node, depth int) (subtreeSize, error) {
 		}
 	}
 	for _, child := range node.Children {
-		childSize, err := w.visit(child, depth+1)
+		childSize, err := w.measureSubtree(child, depth+1)
 		if err != nil {
 			return size, err
 		}
@@ -54,8 +54,8 @@ func (w *graphWalker) visit(node *scene.Node, depth int) (subtreeSize, error) {
 	if size.nodeCount > MaxNodeCount {
 		return size, failure.New(failure.ModelTooLarge, "node count %d exceeds %d", size.nodeCount, MaxNodeCount)
 	}
-	if size.triangleCount > MaxTriangleCount {
-		return size, failure.New(failure.ModelTooLarge, "triangle count %d exceeds %d", size.triangleCount, MaxTriangleCount)
+	if size.triangleCount > maxTriangleCount {
+		return size, failure.New(failure.ModelTooLarge, "triangle count %d exceeds %d", size.triangleCount, maxTriangleCount)
 	}
 	w.sizes[node] = size
 	return size, nil

@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"cutaway/server/internal/geom"
+	"cutaway/server/internal/unionfind"
 )
 
 var (
@@ -37,7 +38,7 @@ func calculateMissingNormals(s *surface, edges *edgeTable) {
 		areaVector := calculateAreaVector(s.points, s.cornerPoints[3*triangle:])
 		doubleArea := areaVector.Length()
 		for corner := 3 * triangle; corner < 3*triangle+3; corner++ {
-			sum := &s.cornerNormals[groups.findRoot(corner)]
+			sum := &s.cornerNormals[groups.FindRoot(corner)]
 			*sum = sum.Float64().Add(areaVector.Scale(calculateCornerAngle(s, corner, doubleArea))).Float32()
 		}
 	}
@@ -48,7 +49,7 @@ func calculateMissingNormals(s *surface, edges *edgeTable) {
 			faceNormal = geom.Vec3f{Z: 1} // A triangle with collinear points covers no pixel.
 		}
 		for corner := 3 * triangle; corner < 3*triangle+3; corner++ {
-			normal := s.cornerNormals[groups.findRoot(corner)].Float64().Normalize()
+			normal := s.cornerNormals[groups.FindRoot(corner)].Float64().Normalize()
 			if normal.Dot(faceNormal.Float64()) > maxTiltCosine {
 				s.cornerNormals[corner] = normal.Float32()
 			} else {
@@ -67,36 +68,17 @@ func calculateCornerAngle(s *surface, corner uint32, doubleArea float64) float64
 }
 
 // groupSmoothCorners joins the corners at each point that are connected across smooth manifold edges.
-func groupSmoothCorners(edges *edgeTable, faceNormals []geom.Vec3f) disjointSets {
-	groups := make(disjointSets, 3*len(faceNormals))
-	for corner := range groups {
-		groups[corner] = uint32(corner)
-	}
+func groupSmoothCorners(edges *edgeTable, faceNormals []geom.Vec3f) unionfind.Forest[uint32] {
+	groups := unionfind.NewForest[uint32](3 * len(faceNormals))
 	for sides := range edges.all() {
 		if len(sides) != 2 {
 			continue
 		}
 		if faceNormals[sides[0].corner/3].Float64().Dot(faceNormals[sides[1].corner/3].Float64()) > smoothingCosine {
 			left, right := edges.getEndCorners(sides[0]), edges.getEndCorners(sides[1])
-			groups.union(left[0], right[0])
-			groups.union(left[1], right[1])
+			groups.MergeSets(left[0], right[0])
+			groups.MergeSets(left[1], right[1])
 		}
 	}
 	return groups
-}
-
-// disjointSets is a union-find forest: each element holds its parent. The root of a set is its lowest element.
-type disjointSets []uint32
-
-func (d disjointSets) findRoot(element uint32) uint32 {
-	for d[element] != element {
-		d[element] = d[d[element]]
-		element = d[element]
-	}
-	return element
-}
-
-func (d disjointSets) union(left, right uint32) {
-	leftRoot, rightRoot := d.findRoot(left), d.findRoot(right)
-	d[max(leftRoot, rightRoot)] = min(leftRoot, rightRoot)
 }

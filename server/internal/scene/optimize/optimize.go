@@ -44,7 +44,7 @@ func Run(ctx context.Context, source *scene.Scene, modelName string) (*Model, er
 	nameComponents(model.Components, modelName)
 	calculateBounds(model)
 	convertUnit(model, source)
-	recentre(model)
+	moveNearOrigin(model)
 	return model, nil
 }
 

@@ -33,23 +33,23 @@ type treeExpander struct {
 // flattenTree fills the components and instances of model from the scene graph below root.
 func flattenTree(model *Model, root *scene.Node, transform geom.Matrix, shapes map[*scene.Mesh]shape) {
 	expander := treeExpander{shapes: shapes, coloredGeometries: coloredGeometryCache{}, warnings: &model.Warnings}
-	for _, rootOccurrence := range expander.expand(root, transform, nodeColor{color: scene.DefaultColor}) {
+	for _, rootOccurrence := range expander.expandNode(root, transform, nodeColor{color: scene.DefaultColor}) {
 		appendComponents(model, rootOccurrence, NoParent)
 	}
 }
 
-// expand returns what node contributes to its parent: nothing, itself, or its children if it is an unnamed group.
-func (e *treeExpander) expand(node *scene.Node, transform geom.Matrix, color nodeColor) []*occurrence {
+// expandNode returns what node contributes to its parent: nothing, itself, or its children if it is an unnamed group.
+func (e *treeExpander) expandNode(node *scene.Node, transform geom.Matrix, color nodeColor) []*occurrence {
 	if node.Hidden {
 		return nil
 	}
 	if node.Transform != nil {
 		transform = transform.Multiply(*node.Transform)
 	}
-	color = color.descend(node)
+	color = color.resolveChildColor(node)
 	current := &occurrence{name: cleanName(node.Name), properties: node.Properties}
 	for _, child := range node.Children {
-		current.children = append(current.children, e.expand(child, transform, color)...)
+		current.children = append(current.children, e.expandNode(child, transform, color)...)
 	}
 	if instance, ok := e.buildInstance(node.Mesh, transform, color); ok {
 		meshName := cleanName(node.Mesh.Name)
