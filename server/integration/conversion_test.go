@@ -105,6 +105,16 @@ func TestRefusedZIPHasNoFurtherAttempt(t *testing.T) {
 	assert.Equal(t, 1, actual.MaxAttempts)
 }
 
+func TestRefusedZIPDoesNotCountAsStorageUsed(t *testing.T) {
+	server := startServer(t)
+	server.startChildProcessWorker()
+	user := server.signIn(adaEmail)
+
+	user.convertFile("parts.zip", []byte("not a ZIP"))
+
+	assert.Zero(t, getJSON[api.Account](user, "/me").StorageUsedBytes)
+}
+
 func formatTriangleGLTF(bufferURI string) []byte {
 	return fmt.Appendf(nil, `{
 		"asset": {"version": "2.0"}, "scene": 0, "scenes": [{"nodes": [0]}], "nodes": [{"mesh": 0}],

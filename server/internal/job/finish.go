@@ -62,6 +62,9 @@ func (s *Service) Fail(ctx context.Context, run Run, cause *failure.Error) error
 			if err := s.Files.RemoveModel(run.ModelID); err != nil {
 				return fmt.Errorf("remove refused archive of model %s: %w", run.ModelID, err)
 			}
+			if _, err := tx.Exec(ctx, `UPDATE models SET source_stored = false WHERE id = $1`, run.ModelID); err != nil {
+				return fmt.Errorf("mark source of model %s as removed: %w", run.ModelID, err)
+			}
 		}
 		return markFailed(ctx, tx, current, model.Failure{
 			Code: cause.Code, MissingFiles: cause.MissingFiles, RootCandidates: cause.RootCandidates,

@@ -147,7 +147,7 @@ func (s *Service) StoreSource(ctx context.Context, key Key, body io.Reader, cont
 	return RunLocked(ctx, s.Pool, key, func(tx pgx.Tx, current Model) error {
 		// A storage error is returned only now, because deleting the model during the upload also causes one, and
 		// ErrNotFound is the correct answer to that.
-		if receiveErr != nil || current.SourceStored {
+		if receiveErr != nil || current.SourceStored || current.Status != StatusUploading {
 			return receiveErr
 		}
 		if err := filestore.Publish(temporaryPath, s.Files.SourcePath(key.ModelID)); err != nil {
