@@ -5,7 +5,7 @@ import { encodeGlb, type ModelNode } from '../../dev/models/encodeGlb';
 type Vector = [number, number, number];
 
 /** Hues that the picture analysis tells apart from each other and from the orange of caps and selection. */
-export const PART_COLORS = { green: '#20c020', cyan: '#20c0c0', blue: '#2020e0', magenta: '#c020c0' };
+const PART_COLORS = { green: '#20c020', cyan: '#20c0c0', blue: '#2020e0', magenta: '#c020c0' };
 type PartColor = keyof typeof PART_COLORS;
 
 export function createModelFile(parts: ModelNode[]): { name: string; buffer: Buffer } {

@@ -18,5 +18,4 @@ export type ModelStatus = Schemas['ModelStatus'];
 export type Session = Schemas['Session'];
 export type SessionRequest = Schemas['SessionRequest'];
 export type SignInCodeResponse = Schemas['SignInCodeResponse'];
-export type StatusChange = Schemas['StatusChange'];
 export type Warning = Schemas['Warning'];

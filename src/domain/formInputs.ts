@@ -9,12 +9,16 @@ export const emailSchema = z
   .toLowerCase()
   .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter a valid email address.');
 
-/** The server counts code points, so an emoji is one character. */
-export const modelNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name.')
-  .refine(name => [...name].length <= MAX_MODEL_NAME_LENGTH, `Use ${MAX_MODEL_NAME_LENGTH} characters or fewer.`);
+/** `maxLength` counts code points, as the server does, so an emoji is one character. */
+export function createNameSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1, 'Enter a name.')
+    .refine(name => [...name].length <= maxLength, `Use ${maxLength} characters or fewer.`);
+}
+
+export const modelNameSchema = createNameSchema(MAX_MODEL_NAME_LENGTH);
 
 /** Keeps the digits of typed or pasted text, such as `123 456`. */
 export function parseSignInCode(text: string): string {

@@ -105,7 +105,7 @@ export interface EventSource<Value> {
 /** A mounted view with `collapsable={false}`. */
 export type CapturableView = View;
 
-export type HapticEffect = 'selection' | 'impact' | 'success';
+type HapticEffect = 'selection' | 'impact' | 'success';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 

@@ -7,7 +7,7 @@ const CHUNK_BYTE_LENGTH = 4 * 1024 * 1024;
 const MAX_READ_BYTE_LENGTH = 128 * 1024 * 1024;
 
 /** Consecutive batches, with their bytes in memory. */
-export interface BatchChunk {
+interface BatchChunk {
   batches: BatchLayout[];
   getBytes(range: ByteRange): Uint8Array;
 }

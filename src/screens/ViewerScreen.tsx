@@ -11,7 +11,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { describeError } from '@/services/errorMessages';
 import type { LibraryModel } from '@/services/library';
 
-function ModelViewer({ model, onBack }: { model: LibraryModel; onBack: () => void }) {
+function LibraryModelViewer({ model, onBack }: { model: LibraryModel; onBack: () => void }) {
   const directory = usePackageDirectory(model);
   const thumbnail = useThumbnail(model);
   const progress = useModelProgress(model);
@@ -44,5 +44,5 @@ function ModelViewer({ model, onBack }: { model: LibraryModel; onBack: () => voi
 
 export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>) {
   const model = useRouteModel(route.params.modelId);
-  return model ? <ModelViewer key={model.id} model={model} onBack={navigation.goBack} /> : null;
+  return model ? <LibraryModelViewer key={model.id} model={model} onBack={navigation.goBack} /> : null;
 }

@@ -41,7 +41,7 @@ export async function saveOfflineCopy(
   }
 }
 
-export function removeOfflineCopy(files: FileService, model: ModelKey): Promise<void> {
+function removeOfflineCopy(files: FileService, model: ModelKey): Promise<void> {
   abortDownload(model.id);
   return withModelLock(model.id, async () => {
     const directory = getPackageDirectory('documents', model);

@@ -30,6 +30,7 @@ export function RemoveModelsDialog({ models, onClose }: { models: LibraryModel[]
   const showToast = useToast();
   const downloads = models.filter(model => model.origin === 'upload');
   const sharedCount = models.length - downloads.length;
+  const cloudNotice = downloads.length > 0 ? ' Your uploads stay in the cloud, and you can download them again.' : '';
 
   const removal = useMutation({
     async mutationFn(removedModels: LibraryModel[]) {
@@ -61,7 +62,7 @@ export function RemoveModelsDialog({ models, onClose }: { models: LibraryModel[]
     <Dialog
       visible
       title={`Remove ${models.length === 1 ? `“${models[0].name}”` : formatCount(models.length, 'model')} from this device?`}
-      message={`This frees ${formatBytes(sumStoredBytes(models))}.${downloads.length > 0 ? ' Your uploads stay in the cloud, and you can download them again.' : ''}`}
+      message={`This frees ${formatBytes(sumStoredBytes(models))}.${cloudNotice}`}
       error={removal.error && describeError(removal.error)}
       actions={actions}
       onClose={onClose}

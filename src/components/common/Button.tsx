@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'outline' | 'danger' | 'plain';
+type ButtonVariant = 'primary' | 'secondary' | 'outline' | 'danger' | 'plain';
 
 export interface ButtonProps {
   label: string;

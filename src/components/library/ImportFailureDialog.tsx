@@ -4,7 +4,8 @@ import { InsufficientSpaceError } from '@/services/storage';
 import { setImportFailure, useIncomingFileStore } from '@/store/incomingFileStore';
 
 const INVALID_PACKAGE_ADVICE =
-  "It isn't a Cutaway model, is damaged, or needs a newer version of the app. Update Cutaway, or ask the sender to share it again. To open a CAD file, use Upload.";
+  "It isn't a Cutaway model, is damaged, or needs a newer version of the app. " +
+  'Update Cutaway, or ask the sender to share it again. To open a CAD file, use Upload.';
 
 export function ImportFailureDialog() {
   const failure = useIncomingFileStore(state => state.failure);

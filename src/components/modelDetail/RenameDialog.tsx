@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { Dialog } from '@/components/common/Dialog';
-import { TextField } from '@/components/common/TextField';
+import { NameDialog } from '@/components/common/NameDialog';
 import { modelNameSchema } from '@/domain/formInputs';
 import { useModelAction } from '@/hooks/useModelAction';
 import { describeError } from '@/services/errorMessages';
@@ -8,42 +7,27 @@ import type { LibraryModel } from '@/services/library';
 
 export function RenameDialog({ model, onClose }: { model: LibraryModel; onClose: () => void }) {
   const [text, setText] = useState(model.name);
-  const [error, setError] = useState<string | null>(null);
   const renaming = useModelAction(model);
 
-  function saveName(): void {
-    const name = modelNameSchema.safeParse(text);
-    if (!name.success) {
-      setError(name.error.issues[0].message);
-    } else if (name.data === model.name) {
+  function saveName(name: string): void {
+    if (name === model.name) {
       onClose();
     } else {
-      setError(null);
-      renaming.mutate(
-        { type: 'rename', name: name.data },
-        { onSuccess: onClose, onError: requestError => setError(describeError(requestError)) },
-      );
+      renaming.mutate({ type: 'rename', name }, { onSuccess: onClose });
     }
   }
 
   return (
-    <Dialog
-      visible
+    <NameDialog
       title="Rename model"
-      dismissible={text === model.name}
-      actions={[{ label: 'Save', loading: renaming.isPending, onPress: saveName }]}
+      initialName={model.name}
+      text={text}
+      onChangeText={setText}
+      schema={modelNameSchema}
+      onSave={saveName}
+      isSaving={renaming.isPending}
+      saveError={renaming.error && describeError(renaming.error)}
       onClose={onClose}
-    >
-      <TextField
-        label="Name"
-        value={text}
-        error={error}
-        onChangeText={setText}
-        onSubmitEditing={saveName}
-        enterKeyHint="done"
-        autoFocus
-        selectTextOnFocus
-      />
-    </Dialog>
+    />
   );
 }

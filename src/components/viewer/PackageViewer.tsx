@@ -2,6 +2,7 @@ import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { InvalidPackageError } from '@/domain/manifest';
 import { ModelTooLargeError } from '@/domain/viewer/levelOfDetail';
 import { useOpenedPackage } from '@/hooks/viewer/useOpenedPackage';
+import { INVALID_PACKAGE_MESSAGE } from '@/services/errorMessages';
 import { DocumentViewer } from './document/DocumentViewer';
 import { DrawingViewer } from './drawing/DrawingViewer';
 import { ModelViewer } from './model/ModelViewer';
@@ -45,7 +46,7 @@ function PackageContent(props: PackageViewerProps) {
 function describeFailure(error: unknown, onRetry: () => void) {
   if (error instanceof InvalidPackageError) {
     return {
-      heading: "This file can't be opened",
+      heading: INVALID_PACKAGE_MESSAGE,
       message: 'It is damaged, or needs a newer version of Cutaway. Download it again, or ask for a new copy.',
     };
   }

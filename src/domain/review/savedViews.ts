@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createNameSchema } from '../formInputs';
 import { upAxisSchema, vectorSchema } from '../manifest';
 import { viewerStateSchema } from '../viewer/viewerState';
 
@@ -7,11 +8,7 @@ export const SAVED_VIEWS_ENTRY = 'views.json';
 export const MAX_SAVED_VIEW_COUNT = 50;
 const MAX_VIEW_NAME_LENGTH = 60;
 
-export const viewNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name.')
-  .max(MAX_VIEW_NAME_LENGTH, `Use ${MAX_VIEW_NAME_LENGTH} characters or fewer.`);
+export const viewNameSchema = createNameSchema(MAX_VIEW_NAME_LENGTH);
 
 const indexSchema = z.int().nonnegative();
 

@@ -5,11 +5,10 @@ import type { Point } from '@/domain/viewer/camera';
 import type { DragKind } from '@/domain/viewer/CameraRig';
 import type { Viewport } from '@/renderer/Viewport';
 import { createMeasureGesture } from '../review/createMeasureGesture';
+import { DOUBLE_TAP_DISTANCE_POINTS, DRAG_THRESHOLD_POINTS } from './gestureThresholds';
 import { useScene, useViewerSession } from './useViewerSession';
 
-const DRAG_THRESHOLD_POINTS = 6;
 export const DOUBLE_TAP_DELAY_MS = 280;
-const DOUBLE_TAP_DISTANCE_POINTS = 30;
 const LONG_PRESS_MS = 450;
 /** Fingers that have zoomed by more than this fraction do not fling: they rarely leave the screen together. */
 const MAX_FLING_ZOOM = 0.1;

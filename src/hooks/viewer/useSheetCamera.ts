@@ -12,6 +12,7 @@ import {
   zoomCamera,
 } from '@/domain/drawing/sheetCamera';
 import { getCenter, type Rectangle } from '@/domain/viewer/camera';
+import { DOUBLE_TAP_DISTANCE_POINTS, DRAG_THRESHOLD_POINTS } from './gestureThresholds';
 
 const MOVE_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 const FLING_TIMING = { duration: 540, easing: Easing.out(Easing.cubic) };
@@ -19,9 +20,7 @@ const FLING_TIMING = { duration: 540, easing: Easing.out(Easing.cubic) };
 const FLING_SECONDS = FLING_TIMING.duration / 3000;
 /** In points per second. */
 const MIN_FLING_SPEED = 250;
-const DRAG_THRESHOLD_POINTS = 6;
 const DOUBLE_TAP_ZOOM = 3;
-const DOUBLE_TAP_DISTANCE_POINTS = 30;
 
 /** What the fingers have done since the first one landed. */
 type TouchKind = 'tap' | 'pan' | 'pinch';
@@ -84,7 +83,7 @@ function createSheetGesture(
   toolGesture: ComposedGesture | null,
   onSettle: (camera: SheetCamera) => void,
 ): ComposedGesture {
-  const settle = () => {
+  const settleCamera = () => {
     'worklet';
     scheduleOnRN(onSettle, { ...camera.get() });
   };
@@ -103,7 +102,7 @@ function createSheetGesture(
     .onFinalize(({ velocityX, velocityY }) => {
       // This runs when the last finger lifts, also if the pan was cancelled or only the pinch was recognised.
       if (touchKind.get() !== 'tap') {
-        settle();
+        settleCamera();
       }
       if (touchKind.get() === 'pan' && Math.hypot(velocityX, velocityY) > MIN_FLING_SPEED) {
         const distance = { x: velocityX * FLING_SECONDS, y: velocityY * FLING_SECONDS };

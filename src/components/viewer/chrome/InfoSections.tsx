@@ -4,14 +4,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { Text } from '@/components/common/Text';
-import { type LengthUnit, lengthUnitSchema, type Manifest } from '@/domain/manifest';
+import type { LengthUnit, Manifest } from '@/domain/manifest';
 import { spacing } from '@/theme';
 import { formatBytes, formatCount, formatSourceFormat } from '@/utils/format';
 import { FactRow } from './FactRow';
-import { ToolSegments } from './ToolSegments';
+import { UnitControl } from './UnitControl';
 import { ViewerPanel } from './ViewerPanel';
 
-const UNIT_OPTIONS = lengthUnitSchema.options.map(unit => ({ value: unit, label: unit }));
 const UNIT_NAMES = { mm: 'Millimetres', cm: 'Centimetres', m: 'Metres', in: 'Inches', ft: 'Feet' };
 
 export interface SourceFacts {
@@ -62,7 +61,7 @@ export function WarningsBanner({ warnings }: Pick<Manifest, 'warnings'>) {
 export function UnitCorrection({ unit, onChange }: { unit: LengthUnit; onChange: (unit: LengthUnit) => void }) {
   return (
     <InfoSection title="Correct the unit">
-      <ToolSegments label="Unit" options={UNIT_OPTIONS} value={unit} onChange={onChange} />
+      <UnitControl unit={unit} onChange={onChange} />
       <Text variant="footnote" color="textMuted">
         Choose the unit the model was drawn in. The numbers stay the same.
       </Text>

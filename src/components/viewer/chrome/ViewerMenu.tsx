@@ -47,7 +47,7 @@ export function ViewerMenu({ anchor, title, sections, onClose }: ViewerMenuProps
     maxHeight: frame.height - paddingTop - paddingBottom,
   };
 
-  function choose(item: MenuItem): void {
+  function selectItem(item: MenuItem): void {
     onClose();
     item.onPress();
   }
@@ -79,7 +79,7 @@ export function ViewerMenu({ anchor, title, sections, onClose }: ViewerMenuProps
                     key={itemIndex}
                     role="menuitem"
                     aria-checked={item.isChecked}
-                    onPress={() => choose(item)}
+                    onPress={() => selectItem(item)}
                     style={styles.item}
                   >
                     <Icon icon={item.icon} color="textMuted" />

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { Dialog } from '@/components/common/Dialog';
 import { TextField } from '@/components/common/TextField';
-import { type LengthUnit, lengthUnitSchema } from '@/domain/manifest';
+import type { LengthUnit } from '@/domain/manifest';
 import { METRES_PER_UNIT, parseDecimal } from '@/domain/viewer/units';
-import { ToolSegments } from '../chrome/ToolSegments';
-
-const UNIT_OPTIONS = lengthUnitSchema.options.map(unit => ({ value: unit, label: unit }));
+import { UnitControl } from '../chrome/UnitControl';
 
 interface CalibrationDialogProps {
   initialUnit: LengthUnit;
@@ -38,7 +36,7 @@ export function CalibrationDialog({ initialUnit, onCalibrate, onClose }: Calibra
       onClose={onClose}
     >
       <TextField label="True length" value={text} error={error} onChangeText={setText} inputMode="decimal" autoFocus />
-      <ToolSegments label="Unit" options={UNIT_OPTIONS} value={unit} onChange={setUnit} />
+      <UnitControl unit={unit} onChange={setUnit} />
     </Dialog>
   );
 }

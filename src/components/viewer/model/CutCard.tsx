@@ -2,6 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { View } from 'react-native';
 import { MathUtils } from 'three';
 import { Icon } from '@/components/common/Icon';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useToast } from '@/contexts/ToastContext';
@@ -14,7 +15,6 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 import { OVERLAY_FONT_SCALE } from '@/theme/viewerTokens';
 import { NumberField } from '../chrome/NumberField';
 import { ToolCard } from '../chrome/ToolCard';
-import { ToolSegments } from '../chrome/ToolSegments';
 import { ToolSlider } from '../chrome/ToolSlider';
 import { CutPlaneTabs } from './CutPlaneTabs';
 
@@ -39,7 +39,7 @@ export function CutCard() {
       <CutPlaneTabs />
       <View key={editedIndex} style={styles.content}>
         <View style={styles.row}>
-          <ToolSegments
+          <SegmentedControl
             label="Cut axis"
             options={AXIS_OPTIONS}
             value={plane.axis}

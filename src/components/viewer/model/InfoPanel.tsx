@@ -1,6 +1,7 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import { Vector3 } from 'three';
 import { Banner } from '@/components/common/Banner';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { upAxisSchema } from '@/domain/manifest';
 import type { LevelSelection } from '@/domain/viewer/levelOfDetail';
 import { formatSize } from '@/domain/viewer/units';
@@ -16,7 +17,6 @@ import {
   UnitRow,
   WarningsBanner,
 } from '../chrome/InfoSections';
-import { ToolSegments } from '../chrome/ToolSegments';
 
 const UP_AXIS_OPTIONS = upAxisSchema.options.map(axis => ({
   value: axis,
@@ -53,7 +53,7 @@ export function InfoPanel({ sourceFormat, sourceSizeBytes, levels }: InfoPanelPr
       <WarningsBanner warnings={manifest.warnings} />
       <UnitCorrection unit={space.unit} onChange={unitOverride => session.updateState({ unitOverride })} />
       <InfoSection title="Correct the up axis">
-        <ToolSegments
+        <SegmentedControl
           label="Up axis"
           options={UP_AXIS_OPTIONS}
           value={space.upAxis}

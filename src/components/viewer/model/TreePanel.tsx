@@ -35,7 +35,7 @@ export function TreePanel() {
     }
   }, [isListLoaded, selectedIndex, isSearching]);
 
-  function search(text: string): void {
+  function changeQuery(text: string): void {
     setQuery(text);
     listRef.current?.scrollToOffset({ offset: 0 });
   }
@@ -47,7 +47,7 @@ export function TreePanel() {
       action={hasHiddenLeaves ? { label: 'Show all', onPress: () => session.showAllComponents() } : undefined}
       onClose={() => session.toggleTool('tree')}
     >
-      <SearchField placeholder="Search components" value={query} onChangeText={search} style={styles.search} />
+      <SearchField placeholder="Search components" value={query} onChangeText={changeQuery} style={styles.search} />
       <View style={styles.list}>
         <FlashList
           ref={listRef}

@@ -5,6 +5,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import { View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
 import { Icon } from '@/components/common/Icon';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { findStorey, getFloorElevation, isTooSmallToWalk } from '@/domain/viewer/firstPerson';
@@ -13,7 +14,6 @@ import { type NavigationMode, SPEEDS } from '@/domain/viewer/viewerState';
 import { useScene, useViewerSession } from '@/hooks/viewer/useViewerSession';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import { ToolCard } from '../chrome/ToolCard';
-import { ToolSegments } from '../chrome/ToolSegments';
 
 const MODE_OPTIONS = [
   { value: 'walk', label: 'Walk', icon: Footprints },
@@ -34,14 +34,14 @@ export function WalkCard({ onChooseStorey }: { onChooseStorey: () => void }) {
   return (
     <ToolCard label="Walk and fly" contentStyle={styles.content}>
       <View style={styles.row}>
-        <ToolSegments<NavigationMode>
+        <SegmentedControl<NavigationMode>
           label="Mode"
           options={MODE_OPTIONS}
           value={mode}
           onChange={newMode => session.setMode(newMode)}
           style={styles.segments}
         />
-        <ToolSegments
+        <SegmentedControl
           label="Speed"
           options={SPEED_OPTIONS}
           value={speed}

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/common/IconButton';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Text } from '@/components/common/Text';
 import type { MeasurementKind } from '@/domain/review/measurement';
 import { formatMeasurement, type MeasurementText, type UnitSystem } from '@/domain/review/measurementText';
@@ -11,7 +12,6 @@ import type { MeasureSession } from '@/store/MeasureSession';
 import { setPreferences } from '@/store/preferencesStore';
 import { spacing } from '@/theme';
 import { ToolCard } from '../chrome/ToolCard';
-import { ToolSegments } from '../chrome/ToolSegments';
 import { ReviewCardHeader } from './ReviewCardHeader';
 
 const KINDS = [
@@ -77,14 +77,14 @@ export function MeasureCard({ session, unitSystem, onClose, children }: MeasureC
         </View>
         {children}
         <View style={styles.options}>
-          <ToolSegments
+          <SegmentedControl
             label="Measurement"
             options={KINDS}
             value={kind}
             onChange={value => session.setKind(value)}
             style={styles.option}
           />
-          <ToolSegments
+          <SegmentedControl
             label="Units"
             options={UNIT_SYSTEMS}
             value={unitSystem}

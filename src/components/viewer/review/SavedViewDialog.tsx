@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ButtonProps } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
-import { TextField } from '@/components/common/TextField';
+import { NameDialog } from '@/components/common/NameDialog';
 import { viewNameSchema } from '@/domain/review/savedViews';
 
 interface SavedViewDialogProps {
@@ -15,17 +15,8 @@ interface SavedViewDialogProps {
 
 export function SavedViewDialog({ title, initialName, hasFailed, onSave, onDelete, onClose }: SavedViewDialogProps) {
   const [text, setText] = useState(initialName);
-  const [nameError, setNameError] = useState<string | null>(null);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const error = hasFailed ? "This change couldn't be saved. Free some space or delete a view, then try again." : null;
-
-  function saveName(): void {
-    const name = viewNameSchema.safeParse(text);
-    setNameError(name.error?.issues[0].message ?? null);
-    if (name.success) {
-      onSave(name.data);
-    }
-  }
 
   if (isConfirmingDelete && onDelete) {
     return (
@@ -41,24 +32,16 @@ export function SavedViewDialog({ title, initialName, hasFailed, onSave, onDelet
   }
   const deleteAction: ButtonProps = { label: 'Delete', variant: 'danger', onPress: () => setIsConfirmingDelete(true) };
   return (
-    <Dialog
-      visible
+    <NameDialog
       title={title}
-      error={error}
-      dismissible={text === initialName}
-      actions={[{ label: 'Save', onPress: saveName }, ...(onDelete ? [deleteAction] : [])]}
+      initialName={initialName}
+      text={text}
+      onChangeText={setText}
+      schema={viewNameSchema}
+      onSave={onSave}
+      saveError={error}
+      otherActions={onDelete && [deleteAction]}
       onClose={onClose}
-    >
-      <TextField
-        label="Name"
-        value={text}
-        error={nameError}
-        onChangeText={setText}
-        onSubmitEditing={saveName}
-        enterKeyHint="done"
-        autoFocus
-        selectTextOnFocus
-      />
-    </Dialog>
+    />
   );
 }
