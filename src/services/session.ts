@@ -34,7 +34,9 @@ export async function openSession(
       return;
     }
     controller.abort();
-    abortAllTransfers();
+    for (const file of abortAllTransfers()) {
+      void platform.picker.releaseFile(file);
+    }
     try {
       await queryClient.cancelQueries();
       await platform.keychain.removeSecret();

@@ -36,10 +36,12 @@ export function abortDownload(modelId: string): void {
   useTransferStore.getState().downloads[modelId]?.controller.abort();
 }
 
-export function abortAllTransfers(): void {
+/** Returns the picked files of the aborted uploads, which the caller must release. */
+export function abortAllTransfers(): PickedFile[] {
   const { uploads, downloads } = useTransferStore.getState();
   for (const transfer of [...Object.values(uploads), ...Object.values(downloads)]) {
     transfer?.controller.abort();
   }
   useTransferStore.setState({ uploads: {}, downloads: {} });
+  return Object.values(uploads).flatMap(upload => upload?.file ?? []);
 }

@@ -101,6 +101,16 @@ test('cancelling aborts the transfer and deletes the model', async () => {
   expect(screen.getByText('No models yet — tap Upload')).toBeOnTheScreen();
 });
 
+test('the end of the session releases the file of an unfinished upload', async () => {
+  stallUploadAtHalf();
+  await confirmUpload();
+
+  app.server.failures.set('GET /models', { status: 401, code: 'UNAUTHORIZED' });
+  await app.resume();
+
+  expect(app.platform.picker.releaseFile.mock.calls).toMatchObject([[{ name: 'Suspension.step' }]]);
+});
+
 test('retrying after a dropped connection reserves nothing more', async () => {
   app.server.failures.set(SOURCE_ROUTE, 'unreachable');
   await confirmUpload();
