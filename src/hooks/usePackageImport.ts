@@ -10,8 +10,13 @@ export function usePackageImport(onImported: (modelId: string) => void): void {
   const showToast = useToast();
   const hasPendingFiles = useIncomingFileStore(state => state.hasPendingFiles);
 
-  const handleImported = useEffectEvent(({ modelId, isDuplicate }: ImportedModel) => {
-    showToast(isDuplicate ? 'This model is already in your library' : 'Added to your library', 'success');
+  const handleImported = useEffectEvent(({ modelId, isDuplicate, areViewsSkipped }: ImportedModel) => {
+    const message = isDuplicate ? 'This model is already in your library' : 'Added to your library';
+    if (areViewsSkipped) {
+      showToast(`${message}. The sender's saved views couldn't be added.`);
+    } else {
+      showToast(message, 'success');
+    }
     onImported(modelId);
   });
 

@@ -13,7 +13,7 @@ import { mergeLibrary, type LibraryModel } from './library';
 import { getCachedModels } from './modelCache';
 import { saveOfflineCopy, withModelLock } from './offlineCopies';
 import { extractPackage, readSavedViews } from './packageFiles';
-import { INCOMING_DIRECTORY, withTemporaryDirectory } from './storage';
+import { getPackageDirectory, INCOMING_DIRECTORY, withTemporaryDirectory } from './storage';
 
 /** These bound what a received file adds to the device index. The viewer reads all warnings from the manifest. */
 const MAX_WARNING_COUNT = 20;
@@ -23,6 +23,8 @@ const MAX_EXTENSION_LENGTH = 12;
 export interface ImportedModel {
   modelId: string;
   isDuplicate: boolean;
+  /** True if the sender's saved views are damaged, or too large to store. */
+  areViewsSkipped: boolean;
 }
 
 const withDirectoryLock = createKeyedMutex();
@@ -66,6 +68,17 @@ function findModelOfPackage({ queryClient, userId }: ServiceContext, packageId: 
   return library.find(model => model.packageId === packageId);
 }
 
+/** Merges the views of the package in `directory` into the stored ones. Returns false on failure: they are optional. */
+async function importSavedViews(files: FileService, directory: StoragePath, modelId: string): Promise<boolean> {
+  try {
+    const receivedViews = await readSavedViews(files, directory);
+    await updateSavedViews(modelId, views => mergeSavedViews(views, receivedViews));
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 function importPackage(context: ServiceContext, entry: DirectoryEntry): Promise<ImportedModel> {
   const { files } = context.platform;
   return withTemporaryDirectory(files, 'documents', async directory => {
@@ -76,12 +89,9 @@ function importPackage(context: ServiceContext, entry: DirectoryEntry): Promise<
     const outputDirectory: StoragePath = `${directory}/extracted`;
     const { manifest, unpackedSizeBytes } = await extractPackage(context.platform, archive, outputDirectory);
     const existing = findModelOfPackage(context, manifest.packageId);
-    const receivedViews = await readSavedViews(files, outputDirectory);
-    const addReceivedViews = (modelId: string) =>
-      updateSavedViews(modelId, views => mergeSavedViews(views, receivedViews));
     if (existing?.offline) {
-      await addReceivedViews(existing.id);
-      return { modelId: existing.id, isDuplicate: true };
+      const areViewsSkipped = !(await importSavedViews(files, outputDirectory, existing.id));
+      return { modelId: existing.id, isDuplicate: true, areViewsSkipped };
     }
 
     // The package of one of the user's own uploads becomes the offline copy of that model.
@@ -98,8 +108,8 @@ function importPackage(context: ServiceContext, entry: DirectoryEntry): Promise<
       createdAt: existing?.createdAt ?? new Date().toISOString(),
     };
     await withModelLock(model.id, () => saveOfflineCopy(files, model, outputDirectory));
-    await addReceivedViews(model.id);
-    return { modelId: model.id, isDuplicate: existing !== undefined };
+    const areViewsSkipped = !(await importSavedViews(files, getPackageDirectory('documents', model), model.id));
+    return { modelId: model.id, isDuplicate: existing !== undefined, areViewsSkipped };
   });
 }
 

@@ -101,6 +101,28 @@ describe('a received package', () => {
     expect(getButton('Remove download')).toBeOnTheScreen();
   });
 
+  function createOversizedViews() {
+    const view = {
+      kind: 'sheet',
+      sheetIndex: 0,
+      center: [0, 0],
+      extent: 1,
+      hiddenLayerIndices: Array(100_000).fill(1e10),
+    };
+    return JSON.stringify({ views: [{ id: 'a', name: 'Plan', view }] });
+  }
+
+  test.each([
+    ['damaged', '{"views":'],
+    ['too large to store', createOversizedViews()],
+  ])('whose saved views are %s is imported without them, and says so', async (_name, views) => {
+    const app = await launchApp();
+    await app.receiveFile(createPackageArchive({}, { 'views.json': views }));
+
+    expect(screen.getByRole('heading', { name: 'Shared pump' })).toBeOnTheScreen();
+    expect(screen.getByText(/saved views couldn't be added/)).toBeOnTheScreen();
+  });
+
   test('that does not fit says how much space to free', async () => {
     const app = await launchApp();
     app.platform.state.freeBytes = 0;
