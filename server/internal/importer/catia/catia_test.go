@@ -65,7 +65,8 @@ type testEntity struct {
 }
 
 func newPosition(ownerID int, x float64) testEntity {
-	values := fixture.Encode(encodeText("_Position"), "\x81\xE8\x20\x07\x34\x8D\x81\xE7\xE8\xE8\xE8\xE7\xE8\xE8\xE8\xE7\xE6", x, "\xE8\xE8\xFE")
+	values := fixture.Encode(encodeText("_Position"),
+		"\x81\xE8\x20\x07\x34\x8D\x81\xE7\xE8\xE8\xE8\xE7\xE8\xE8\xE8\xE7\xE6", x, "\xE8\xE8\xFE")
 	return testEntity{class: representationClass, name: "Top", ownerID: ownerID, values: values}
 }
 
