@@ -142,7 +142,10 @@ var formats = []format{
 		name: "glTF", category: categoryMesh, extensions: []string{"glb", "gltf"}, dimension: cadpkg.Dimension3D,
 		probe: gltf.Probe, listReferences: gltf.ListReferences, importScene: gltf.Import,
 	},
-	{name: "STL", category: categoryMesh, extensions: []string{"stl"}, dimension: cadpkg.Dimension3D, probe: stl.Probe, importScene: stl.Import},
+	{
+		name: "STL", category: categoryMesh, extensions: []string{"stl"}, dimension: cadpkg.Dimension3D,
+		probe: stl.Probe, importScene: stl.Import,
+	},
 	{
 		name: "Wavefront OBJ", category: categoryMesh, extensions: []string{"obj"}, dimension: cadpkg.Dimension3D,
 		importScene: obj.Import,

@@ -3,6 +3,8 @@ package drawing
 import (
 	"math"
 	"slices"
+
+	"cutaway/server/internal/geom"
 )
 
 const (
@@ -112,23 +114,19 @@ func (s Spline) ToPath() *Path {
 	return path
 }
 
-// evaluate applies de Boor's algorithm in the knot span that starts at Knots[span].
+// evaluate returns the point at t, which lies in the knot span that starts at Knots[span].
 func (s Spline) evaluate(span int, t float64) Point {
-	var points [maxSplineDegree + 1]Point
-	var weights [maxSplineDegree + 1]float64
+	var basis [maxSplineDegree + 1]float64
 	first := span - s.Degree
+	geom.CalculateBSplineBasis(basis[:s.Degree+1], s.Knots, first, t)
+	var sum Point
+	weightSum := 0.0
 	for index := range s.Degree + 1 {
-		weights[index] = s.Weights[first+index]
-		points[index] = s.ControlPoints[first+index].Scale(weights[index])
+		weight := basis[index] * s.Weights[first+index]
+		sum = sum.Add(s.ControlPoints[first+index].Scale(weight))
+		weightSum += weight
 	}
-	for level := 1; level <= s.Degree; level++ {
-		for index := s.Degree; index >= level; index-- {
-			fraction := (t - s.Knots[first+index]) / (s.Knots[span+index+1-level] - s.Knots[first+index])
-			points[index] = points[index-1].Lerp(points[index], fraction)
-			weights[index] = weights[index-1] + (weights[index]-weights[index-1])*fraction
-		}
-	}
-	return points[s.Degree].Scale(1 / weights[s.Degree])
+	return sum.Scale(1 / weightSum)
 }
 
 // InterpolatePoints returns the cubic spline through points, parameterized by chord length. An end whose tangent is

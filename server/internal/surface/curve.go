@@ -119,22 +119,14 @@ func NewNURBSCurve(degree int, knots []float64, points []geom.Vec3, weights []fl
 	return nurbsCurve{degree, knots, weights, points}, nil
 }
 
-// Evaluate uses de Boor's algorithm.
 func (n nurbsCurve) Evaluate(parameter float64) geom.Vec3 {
-	first := findSpan(n.knots[n.degree:len(n.points)+1], parameter)
-	var points [maxDegree + 1]geom.Vec3
-	var weights [maxDegree + 1]float64
+	first, basis := calculateBSplineBasis(n.degree, n.knots, parameter)
+	var sum geom.Vec3
+	weightSum := 0.0
 	for index := range n.degree + 1 {
-		weights[index] = n.weights[first+index]
-		points[index] = n.points[first+index].Scale(weights[index])
+		weight := basis[index] * n.weights[first+index]
+		sum = sum.Add(n.points[first+index].Scale(weight))
+		weightSum += weight
 	}
-	for level := 1; level <= n.degree; level++ {
-		for index := n.degree; index >= level; index-- {
-			start, end := n.knots[first+index], n.knots[first+index+n.degree+1-level]
-			fraction := (parameter - start) / (end - start)
-			points[index] = points[index-1].Lerp(points[index], fraction)
-			weights[index] = weights[index-1] + (weights[index]-weights[index-1])*fraction
-		}
-	}
-	return points[n.degree].Scale(1 / weights[n.degree])
+	return sum.Scale(1 / weightSum)
 }

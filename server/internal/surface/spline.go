@@ -70,19 +70,9 @@ func (n nurbsSurface) Evaluate(uv UV) geom.Vec3 {
 	return sum.Scale(1 / totalWeight)
 }
 
-// calculateBSplineBasis returns the degree+1 basis functions that are not zero at parameter, by the Cox-de Boor
-// recurrence, and the index of the first.
+// calculateBSplineBasis returns the degree+1 basis functions that are not zero at parameter, and the index of the first.
 func calculateBSplineBasis(degree int, knots []float64, parameter float64) (firstIndex int, basis [maxDegree + 1]float64) {
 	firstIndex = findSpan(knots[degree:len(knots)-degree], parameter)
-	basis[0] = 1
-	for level := 1; level <= degree; level++ {
-		carried := 0.0
-		for index := range level {
-			end := firstIndex + degree + 1 + index
-			share := basis[index] / (knots[end] - knots[end-level])
-			basis[index], carried = carried+(knots[end]-parameter)*share, (parameter-knots[end-level])*share
-		}
-		basis[level] = carried
-	}
+	geom.CalculateBSplineBasis(basis[:degree+1], knots, firstIndex, parameter)
 	return firstIndex, basis
 }
