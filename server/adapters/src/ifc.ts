@@ -10,8 +10,9 @@
  *     float64 x 16 column-major transform, float64 x 4 RGBA, uint32 1 if the colour is the file's, uint32 geometry ID,
  *     uint32 vertex count, uint32 index count, float32 x 6 position and normal per vertex, uint32 indices.
  *
- * A geometry's counts are zero after its first placement.
+ * Geometry IDs are local to OUTPUT. A geometry's counts are zero after its first placement.
  */
+import { createHash } from 'node:crypto';
 import { appendFileSync, openSync, readFileSync, readSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
@@ -41,18 +42,22 @@ if (modelId < 0) {
   throw new Error('web-ifc could not open the model');
 }
 
-const writtenGeometryIds = new Set<number>();
+/** Keyed by content, because web-ifc keeps the ID of a shared solid for each element that cuts openings into it. */
+const geometryIdsByDigest = new Map<string, number>();
 
-function readGeometry(geometryId: number): [Float32Array, Uint32Array] {
-  if (writtenGeometryIds.has(geometryId)) {
-    return [new Float32Array(), new Uint32Array()];
-  }
-  writtenGeometryIds.add(geometryId);
-  const geometry = api.GetGeometry(modelId, geometryId);
+function readGeometry(expressId: number): [number, Float32Array, Uint32Array] {
+  const geometry = api.GetGeometry(modelId, expressId);
   const vertices = api.GetVertexArray(geometry.GetVertexData(), geometry.GetVertexDataSize());
   const indices = api.GetIndexArray(geometry.GetIndexData(), geometry.GetIndexDataSize());
   geometry.delete();
-  return [vertices, indices];
+  const digest = createHash('sha256').update(vertices).update(indices).digest('base64');
+  const writtenId = geometryIdsByDigest.get(digest);
+  if (writtenId !== undefined) {
+    return [writtenId, new Float32Array(), new Uint32Array()];
+  }
+  const geometryId = geometryIdsByDigest.size;
+  geometryIdsByDigest.set(digest, geometryId);
+  return [geometryId, vertices, indices];
 }
 
 function encodePlacement({
@@ -61,10 +66,10 @@ function encodePlacement({
   hasColor,
   geometryExpressID,
 }: PlacedGeometry): ArrayBufferView[] {
-  const [vertices, indices] = readGeometry(geometryExpressID);
+  const [geometryId, vertices, indices] = readGeometry(geometryExpressID);
   return [
     Float64Array.of(...flatTransformation, color.x, color.y, color.z, color.w),
-    Uint32Array.of(Number(hasColor), geometryExpressID, vertices.length / FLOATS_PER_VERTEX, indices.length),
+    Uint32Array.of(Number(hasColor), geometryId, vertices.length / FLOATS_PER_VERTEX, indices.length),
     vertices,
     indices,
   ];

@@ -158,3 +158,19 @@ func FuzzReadStructure(f *testing.F) {
 		}
 	})
 }
+
+func TestOpeningCutsOnlyItsOwnWallOfThoseThatShareASolid(t *testing.T) {
+	const doorWallEntities = `#70=IFCWALLSTANDARDCASE('000000000000000000000F',$,'Door wall',$,$,#9,#18,$);
+#71=IFCRECTANGLEPROFILEDEF(.AREA.,$,#13,900.,400.);
+#72=IFCEXTRUDEDAREASOLID(#71,#5,#15,2000.);
+#73=IFCSHAPEREPRESENTATION(#4,'Body','SweptSolid',(#72));
+#74=IFCPRODUCTDEFINITIONSHAPE($,$,(#73));
+#75=IFCOPENINGELEMENT('000000000000000000000G',$,'Doorway',$,$,#9,#74,$);
+#76=IFCRELVOIDSELEMENT('000000000000000000000H',$,$,$,#70,#75);
+`
+
+	model := importertest.MustImport(t, ifc.Import, "walls.ifc", buildFile("IFC2X3", wallEntities+doorWallEntities))
+
+	require.Len(t, model.Instances, 2)
+	assert.NotEqual(t, len(model.Instances[0].Geometry.Indices), len(model.Instances[1].Geometry.Indices))
+}

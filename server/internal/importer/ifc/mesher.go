@@ -17,7 +17,6 @@ import (
 	"cutaway/server/internal/failure"
 	"cutaway/server/internal/importer"
 	"cutaway/server/internal/importer/part21"
-	"cutaway/server/internal/scene"
 	"cutaway/server/internal/warning"
 )
 
@@ -42,11 +41,10 @@ type mesher struct {
 	mutex        sync.Mutex
 	elementCount int
 	elements     map[part21.Entity]element
-	meshesByID   map[uint32]*scene.Mesh
 }
 
 func newMesher(source importer.Source) *mesher {
-	return &mesher{source: source, stallTimeout: time.Minute, elements: map[part21.Entity]element{}, meshesByID: map[uint32]*scene.Mesh{}}
+	return &mesher{source: source, stallTimeout: time.Minute, elements: map[part21.Entity]element{}}
 }
 
 // meshElements returns the class and geometry of the model's objects, and adds a warning for each that it left out.

@@ -22,9 +22,11 @@ type element struct {
 // readRecords stores the complete records of output, which belong to the first objects of queue, and returns their count.
 func (m *mesher) readRecords(output []byte, queue []part21.Entity) int {
 	reader := binread.NewLittleEndian(output)
+	meshesByID := map[uint32]*scene.Mesh{}
+	readNode := func(reader *binread.Reader) *scene.Node { return readPlacedGeometry(reader, meshesByID) }
 	for index, object := range queue {
 		className := string(reader.ReadBytes(reader.ReadCount(1)))
-		placements := binread.ReadSlice(reader, int(reader.ReadUint32()), minPlacementSize, m.readPlacement)
+		placements := binread.ReadSlice(reader, int(reader.ReadUint32()), minPlacementSize, readNode)
 		if reader.Err() != nil {
 			return index
 		}
@@ -33,7 +35,7 @@ func (m *mesher) readRecords(output []byte, queue []part21.Entity) int {
 	return len(queue)
 }
 
-func (m *mesher) readPlacement(reader *binread.Reader) *scene.Node {
+func readPlacedGeometry(reader *binread.Reader, meshesByID map[uint32]*scene.Mesh) *scene.Node {
 	var matrix [16]float64
 	for index := range matrix {
 		matrix[index] = reader.ReadFloat64()
@@ -52,9 +54,9 @@ func (m *mesher) readPlacement(reader *binread.Reader) *scene.Node {
 		reader.Skip(vertexSize / 2) // web-ifc's normals are flat, which would show every facet of a pipe.
 	}
 	primitive.Indices = binread.ReadSlice(reader, indexCount, 4, (*binread.Reader).ReadUint32)
-	if m.meshesByID[geometryID] == nil && reader.Err() == nil {
-		m.meshesByID[geometryID] = &scene.Mesh{Primitives: []scene.Primitive{primitive}}
+	if meshesByID[geometryID] == nil && reader.Err() == nil {
+		meshesByID[geometryID] = &scene.Mesh{Primitives: []scene.Primitive{primitive}}
 	}
-	node.Mesh = m.meshesByID[geometryID]
+	node.Mesh = meshesByID[geometryID]
 	return node
 }
