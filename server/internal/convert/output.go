@@ -4,6 +4,7 @@ import (
 	"archive/zip"
 	"context"
 	"errors"
+	"image"
 	"io"
 	"log/slog"
 	"os"
@@ -29,10 +30,8 @@ func (c *conversion) packageScene(ctx context.Context, imported *scene.Scene, so
 	}
 	c.progress.reportPercent(percentOptimized)
 	debug.FreeOSMemory() // The imported scene is several times the size of the model, and the simplifier needs the room.
-	thumbnailPNG, err := thumbnail.Encode(thumbnail.RenderModel(model))
-	if err != nil {
-		return Result{}, err
-	}
+	picture := make(chan image.Image, 1)
+	go func() { picture <- thumbnail.RenderModel(model) }()
 	builder := lod.Builder{Tools: c.request.Tools, WorkDirectory: c.workDirectory}
 	levels, err := builder.BuildLevels(ctx, model.Instances, lod.ChooseBudgets(model.TriangleCount))
 	if ctx.Err() != nil {
@@ -41,6 +40,10 @@ func (c *conversion) packageScene(ctx context.Context, imported *scene.Scene, so
 	if err != nil {
 		slog.Warn("packaging without levels of detail", "error", err)
 		model.Warnings.Add(lod.WarningSkipped, "A lighter copy of this large model could not be prepared, so it may move slowly.")
+	}
+	thumbnailPNG, err := thumbnail.Encode(<-picture)
+	if err != nil {
+		return Result{}, err
 	}
 	options := cadpkg.Options{Name: c.request.ModelName, SourceFormat: sourceFormat, ThumbnailPNG: thumbnailPNG}
 	result, err := c.writePackage(func(writer io.Writer) (*cadpkg.Manifest, error) {
